@@ -1,0 +1,648 @@
+# Generated from parts/ by `npm run generate`. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Tapshift API
+  version: 1.0.0
+  description: |
+    Money is integer cents, durations are minutes, instants are RFC 3339 and dates are YYYY-MM-DD in the
+    organization's timezone. Error messages are in the Accept-Language locale. An id outside the caller's
+    scope gets 404.
+security:
+  - bearerAuth: []
+paths:
+  /healthz:
+    get:
+      operationId: checkHealth
+      summary: Reports that the process is running
+      security: []
+      responses:
+        "200":
+          description: Running
+        default:
+          $ref: "#/components/responses/Error"
+  /readyz:
+    get:
+      operationId: checkReadiness
+      summary: Reports that the database answers
+      security: []
+      responses:
+        "200":
+          description: Ready
+        "503":
+          description: The database does not answer
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/login:
+    post:
+      operationId: signIn
+      summary: Starts a session
+      description: Wrong credentials get 401 invalid_credentials, and an inactive account gets 403 inactive.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SignInRequest"
+      responses:
+        "200":
+          description: The session's tokens
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Tokens"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Rotates the tokens
+      description: An ended session gets 401 session_expired, and an inactive account gets 403 inactive.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshTokenRequest"
+      responses:
+        "200":
+          description: The new tokens
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Tokens"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/logout:
+    post:
+      operationId: signOut
+      summary: Ends a session
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshTokenRequest"
+      responses:
+        "204":
+          description: Ended
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/forgot:
+    post:
+      operationId: requestPasswordReset
+      summary: E-mails a reset link
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ForgotPasswordRequest"
+      responses:
+        "204":
+          description: The same for a known and an unknown address
+        default:
+          $ref: "#/components/responses/Error"
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Changes the caller's password and ends their other sessions
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChangePasswordRequest"
+      responses:
+        "204":
+          description: Changed
+        default:
+          $ref: "#/components/responses/Error"
+  /me/shifts:
+    get:
+      operationId: listOwnShifts
+      summary: Lists the caller's published shifts that start in a range of at most 62 days
+      parameters:
+        - $ref: "#/components/parameters/From"
+        - $ref: "#/components/parameters/To"
+      responses:
+        "200":
+          description: The shifts in time order
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShiftSummaryList"
+        default:
+          $ref: "#/components/responses/Error"
+  /me:
+    get:
+      operationId: getProfile
+      summary: Returns the caller with their organization's reference data
+      responses:
+        "200":
+          description: The profile
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateProfile
+      summary: Changes the caller's language or notification preferences
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateProfileRequest"
+      responses:
+        "200":
+          description: The updated profile
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+        default:
+          $ref: "#/components/responses/Error"
+components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
+    VenueId:
+      name: venueId
+      in: query
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
+    VenueFilter:
+      name: venueId
+      in: query
+      description: Omit for all of the caller's venues.
+      schema:
+        $ref: "#/components/schemas/Id"
+    From:
+      name: from
+      in: query
+      required: true
+      schema:
+        $ref: "#/components/schemas/Date"
+    To:
+      name: to
+      in: query
+      required: true
+      description: Inclusive.
+      schema:
+        $ref: "#/components/schemas/Date"
+    Cursor:
+      name: cursor
+      in: query
+      description: The previous page's nextCursor.
+      schema:
+        type: string
+  responses:
+    Error:
+      description: A refusal or failure
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/ErrorBody"
+  schemas:
+    Id:
+      type: string
+      format: uuid
+    Date:
+      type: string
+      format: date
+      x-go-type: calendar.Date
+      x-go-type-import:
+        path: tapshift/backend/internal/calendar
+    TimeOfDay:
+      type: string
+      pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      x-go-type: calendar.TimeOfDay
+      x-go-type-import:
+        path: tapshift/backend/internal/calendar
+    Instant:
+      type: string
+      format: date-time
+    Cents:
+      type: integer
+      format: int64
+    ErrorBody:
+      type: object
+      required:
+        - code
+        - message
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+          description: For the user.
+        fields:
+          type: object
+          description: A message for each invalid request field, by JSON path.
+          additionalProperties:
+            type: string
+          x-go-type-skip-optional-pointer: true
+        details:
+          description: Depends on code. For stale_version, the item's current state.
+    LiveTopic:
+      type: string
+      description: A group of data that a live event invalidates.
+      enum:
+        - profile
+        - schedule
+        - dayOffs
+        - timeEntries
+        - finance
+        - reports
+        - notifications
+    NotificationRefType:
+      type: string
+      description: What refId identifies. For scheduleWeek it is the Monday's date, otherwise an id.
+      enum:
+        - scheduleWeek
+        - shift
+        - dayOff
+        - timeEntry
+        - correctionRequest
+        - issueReport
+        - shiftTransfer
+    SignInRequest:
+      type: object
+      required:
+        - email
+        - password
+      properties:
+        email:
+          type: string
+        password:
+          type: string
+    RefreshTokenRequest:
+      type: object
+      required:
+        - refreshToken
+      properties:
+        refreshToken:
+          type: string
+    ForgotPasswordRequest:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: email,max=254
+    ChangePasswordRequest:
+      type: object
+      required:
+        - currentPassword
+        - newPassword
+      properties:
+        currentPassword:
+          type: string
+        newPassword:
+          type: string
+          description: 8 characters to 72 bytes.
+    Tokens:
+      type: object
+      required:
+        - accessToken
+        - refreshToken
+        - userId
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        userId:
+          $ref: "#/components/schemas/Id"
+    ShiftStatus:
+      type: string
+      enum:
+        - draft
+        - published
+        - cancelled
+    ShiftSummary:
+      type: object
+      description: A shift as an employee sees it.
+      required:
+        - id
+        - venueId
+        - venueName
+        - positionId
+        - positionName
+        - date
+        - startAt
+        - endAt
+        - status
+        - note
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        venueId:
+          $ref: "#/components/schemas/Id"
+        venueName:
+          type: string
+        positionId:
+          $ref: "#/components/schemas/Id"
+        positionName:
+          type: string
+        templateName:
+          $ref: "#/components/schemas/ShiftTemplateName"
+        date:
+          $ref: "#/components/schemas/Date"
+        startAt:
+          $ref: "#/components/schemas/Instant"
+        endAt:
+          $ref: "#/components/schemas/Instant"
+        status:
+          $ref: "#/components/schemas/ShiftStatus"
+        note:
+          type: string
+    ShiftSummaryList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ShiftSummary"
+    Role:
+      type: string
+      enum:
+        - owner
+        - manager
+        - staff
+    Locale:
+      type: string
+      enum:
+        - en
+        - es
+        - fr
+        - de
+        - it
+        - pt
+        - pl
+        - el
+    ShiftTemplateName:
+      type: string
+      enum:
+        - morning
+        - afternoon
+        - evening
+        - night
+    Organization:
+      type: object
+      required:
+        - id
+        - name
+        - currency
+        - timezone
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        currency:
+          type: string
+          description: ISO 4217.
+        timezone:
+          type: string
+          description: IANA name.
+        payrollLockedThrough:
+          $ref: "#/components/schemas/Date"
+    Venue:
+      type: object
+      required:
+        - id
+        - name
+        - latitude
+        - longitude
+        - geofenceRadiusM
+        - active
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        latitude:
+          type: number
+          format: double
+        longitude:
+          type: number
+          format: double
+        geofenceRadiusM:
+          type: integer
+        active:
+          type: boolean
+    Position:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+    ShiftTemplate:
+      type: object
+      description: An end earlier than the start is on the next day.
+      required:
+        - id
+        - name
+        - start
+        - end
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          $ref: "#/components/schemas/ShiftTemplateName"
+        start:
+          $ref: "#/components/schemas/TimeOfDay"
+        end:
+          $ref: "#/components/schemas/TimeOfDay"
+    Profile:
+      type: object
+      required:
+        - id
+        - orgId
+        - displayName
+        - email
+        - role
+        - active
+        - venueIds
+        - positionIds
+        - pushEnabled
+        - emailEnabled
+        - shiftReminderEnabled
+        - clockOutReminderEnabled
+        - organization
+        - venues
+        - positions
+        - shiftTemplates
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        orgId:
+          $ref: "#/components/schemas/Id"
+        displayName:
+          type: string
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        employeeNumber:
+          type: string
+        locale:
+          $ref: "#/components/schemas/Locale"
+        active:
+          type: boolean
+        venueIds:
+          type: array
+          items:
+            $ref: "#/components/schemas/Id"
+        positionIds:
+          type: array
+          items:
+            $ref: "#/components/schemas/Id"
+        pushEnabled:
+          type: boolean
+        emailEnabled:
+          type: boolean
+        shiftReminderEnabled:
+          type: boolean
+        clockOutReminderEnabled:
+          type: boolean
+        organization:
+          $ref: "#/components/schemas/Organization"
+        venues:
+          type: array
+          description: The caller's venues, inactive ones last. An owner has all.
+          items:
+            $ref: "#/components/schemas/Venue"
+        positions:
+          type: array
+          description: All positions of the organization.
+          items:
+            $ref: "#/components/schemas/Position"
+        shiftTemplates:
+          type: array
+          items:
+            $ref: "#/components/schemas/ShiftTemplate"
+    UpdateProfileRequest:
+      type: object
+      properties:
+        locale:
+          $ref: "#/components/schemas/Locale"
+        pushEnabled:
+          type: boolean
+        emailEnabled:
+          type: boolean
+        shiftReminderEnabled:
+          type: boolean
+        clockOutReminderEnabled:
+          type: boolean
+    TimeEntryStatus:
+      type: string
+      enum:
+        - open
+        - closed
+        - corrected
+        - voided
+    ReviewFlag:
+      type: string
+      enum:
+        - offSite
+        - missedClockOut
+        - lateClockOut
+        - clockSkew
+        - mockLocation
+    TimeEntry:
+      type: object
+      required:
+        - id
+        - clientId
+        - userId
+        - userName
+        - venueId
+        - venueName
+        - workDate
+        - clockInAt
+        - status
+        - flags
+        - correctionReason
+        - version
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        clientId:
+          $ref: "#/components/schemas/Id"
+        userId:
+          $ref: "#/components/schemas/Id"
+        userName:
+          type: string
+        venueId:
+          $ref: "#/components/schemas/Id"
+        venueName:
+          type: string
+        shiftId:
+          $ref: "#/components/schemas/Id"
+        shiftStartAt:
+          $ref: "#/components/schemas/Instant"
+        shiftEndAt:
+          $ref: "#/components/schemas/Instant"
+        positionName:
+          type: string
+        workDate:
+          $ref: "#/components/schemas/Date"
+        clockInAt:
+          $ref: "#/components/schemas/Instant"
+        clockInDistanceM:
+          type: number
+          format: double
+        clockInAccuracyM:
+          type: number
+          format: double
+        clockInSyncedAt:
+          $ref: "#/components/schemas/Instant"
+        clockOutAt:
+          $ref: "#/components/schemas/Instant"
+        clockOutDistanceM:
+          type: number
+          format: double
+        clockOutAccuracyM:
+          type: number
+          format: double
+        clockOutSyncedAt:
+          $ref: "#/components/schemas/Instant"
+        status:
+          $ref: "#/components/schemas/TimeEntryStatus"
+        flags:
+          type: array
+          description: The flags that no manager has cleared yet.
+          items:
+            $ref: "#/components/schemas/ReviewFlag"
+        correctedBy:
+          $ref: "#/components/schemas/Id"
+        correctionReason:
+          type: string
+        version:
+          type: integer
