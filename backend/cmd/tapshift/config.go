@@ -1,0 +1,50 @@
+package main
+
+import (
+	"errors"
+	"fmt"
+	"reflect"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/go-playground/validator/v10"
+
+	"tapshift/backend/internal/mail"
+)
+
+type databaseConfig struct {
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+}
+
+// linkConfig holds the settings of the commands that print a set-password link.
+type linkConfig struct {
+	Database  databaseConfig
+	PublicURL string `env:"PUBLIC_URL,notEmpty" validate:"http_url"`
+}
+
+type serveConfig struct {
+	Link          linkConfig
+	ListenAddress string `env:"LISTEN_ADDR" envDefault:":8080"`
+	TokenSecret   string `env:"TOKEN_SECRET,notEmpty" validate:"min=32"`
+	SMTP          mail.SMTPConfig
+}
+
+// loadConfig reads a T from the environment. Its errors name variables and never their values.
+func loadConfig[T any]() (T, error) {
+	config, err := env.ParseAs[T]()
+	if err != nil {
+		return config, err
+	}
+	configValidator := validator.New()
+	configValidator.RegisterTagNameFunc(func(field reflect.StructField) string {
+		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+		return name
+	})
+	fieldErrors, _ := errors.AsType[validator.ValidationErrors](configValidator.Struct(config))
+	var problems []error
+	for _, fieldError := range fieldErrors {
+		rule := strings.TrimSpace(fieldError.Tag() + " " + fieldError.Param())
+		problems = append(problems, fmt.Errorf("environment variable %s must satisfy %q", fieldError.Field(), rule))
+	}
+	return config, errors.Join(problems...)
+}

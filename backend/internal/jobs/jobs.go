@@ -1,0 +1,81 @@
+// Package jobs runs background work on River, whose queue lives in PostgreSQL.
+package jobs
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+
+	"tapshift/backend/internal/postgres"
+)
+
+const (
+	workerCount = 4
+	stopTimeout = 10 * time.Second
+	// rescueDelay is how long a job of a killed process waits to run again. It exceeds River's one-minute job timeout.
+	rescueDelay = 2 * time.Minute
+)
+
+// Queue inserts and runs jobs. Register every handler before calling Run.
+type Queue struct {
+	client  *river.Client[pgx.Tx]
+	workers *river.Workers
+}
+
+// NewQueue returns a Queue that is not yet running.
+func NewQueue(db *postgres.DB, logger *slog.Logger) (*Queue, error) {
+	workers := river.NewWorkers()
+	client, err := river.NewClient(riverpgxv5.New(db.Pool), &river.Config{
+		Logger:               logger,
+		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: workerCount}},
+		RescueStuckJobsAfter: rescueDelay,
+		Workers:              workers,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("create job queue: %w", err)
+	}
+	return &Queue{client: client, workers: workers}, nil
+}
+
+// RegisterHandler runs handle for each job with arguments of type T. A job is retried with backoff
+// until handle returns nil, and may run more than once.
+func RegisterHandler[T river.JobArgs](queue *Queue, handle func(context.Context, T) error) {
+	river.AddWorker(queue.workers, river.WorkFunc(func(ctx context.Context, job *river.Job[T]) error {
+		return handle(ctx, job.Args)
+	}))
+}
+
+// RegisterPeriodic runs handle at start and then every interval, on one replica. The schedule
+// restarts with the process, so handle must be idempotent.
+func RegisterPeriodic[T river.JobArgs](queue *Queue, args T, interval time.Duration, handle func(context.Context) error) {
+	RegisterHandler(queue, func(ctx context.Context, _ T) error { return handle(ctx) })
+	queue.client.PeriodicJobs().Add(river.NewPeriodicJob(
+		river.PeriodicInterval(interval),
+		func() (river.JobArgs, *river.InsertOpts) { return args, &river.InsertOpts{MaxAttempts: 1} },
+		&river.PeriodicJobOpts{RunOnStart: true},
+	))
+}
+
+// Enqueue inserts a job that runs only if tx commits.
+func (q *Queue) Enqueue(ctx context.Context, tx *postgres.Tx, args river.JobArgs) error {
+	if _, err := q.client.InsertTx(ctx, tx.Tx, args, nil); err != nil {
+		return fmt.Errorf("enqueue %s: %w", args.Kind(), err)
+	}
+	return nil
+}
+
+// Run works jobs until ctx is cancelled, then waits up to stopTimeout for running jobs.
+func (q *Queue) Run(ctx context.Context) error {
+	if err := q.client.Start(context.WithoutCancel(ctx)); err != nil {
+		return fmt.Errorf("start job queue: %w", err)
+	}
+	<-ctx.Done()
+	stopContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), stopTimeout)
+	defer cancel()
+	return q.client.Stop(stopContext)
+}

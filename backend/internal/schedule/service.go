@@ -1,0 +1,18 @@
+// Package schedule manages shifts and days off.
+package schedule
+
+import (
+	"tapshift/backend/internal/notification"
+	"tapshift/backend/internal/platform"
+)
+
+// Service implements the package's operations.
+type Service struct {
+	platform.Dependencies
+	notifications *notification.Service
+}
+
+// NewService returns a Service.
+func NewService(dependencies platform.Dependencies, notifications *notification.Service) *Service {
+	return &Service{Dependencies: dependencies, notifications: notifications}
+}
