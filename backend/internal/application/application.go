@@ -20,6 +20,7 @@ import (
 	"tapshift/backend/internal/platform"
 	"tapshift/backend/internal/postgres"
 	"tapshift/backend/internal/services"
+	"tapshift/backend/internal/web"
 )
 
 const shutdownTimeout = 15 * time.Second
@@ -52,6 +53,7 @@ func New(db *postgres.DB, options Options) (*Application, error) {
 	if err := httpapi.RegisterRoutes(mux, allServices); err != nil {
 		return nil, err
 	}
+	web.RegisterRoutes(mux, allServices, options.Auth.PublicURL)
 	handler := middleware.AddRequestContext(middleware.LogRequests(options.Logger, mux))
 	return &Application{Services: allServices, Handler: handler}, nil
 }

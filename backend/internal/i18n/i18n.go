@@ -69,6 +69,12 @@ func (l Localizer) Translate(key string, params Params) string {
 	return text
 }
 
+// HasMessage reports whether Translate would find the key. Use it for keys that are built from stored data.
+func (l Localizer) HasMessage(key string) bool {
+	text, _ := l.localizer.Localize(&goi18n.LocalizeConfig{MessageID: key})
+	return text != ""
+}
+
 // Render is Translate for a Message.
 func (l Localizer) Render(message Message) string { return l.Translate(message.Key, message.Params) }
 

@@ -1,0 +1,88 @@
+package web_test
+
+import (
+	"io"
+	"net/http"
+	"net/http/cookiejar"
+	"net/http/httptest"
+	"net/url"
+	"strings"
+	"testing"
+
+	"github.com/PuerkitoBio/goquery"
+	"github.com/stretchr/testify/require"
+
+	"tapshift/backend/internal/testkit"
+)
+
+const siteURL = "https://tapshift.example"
+
+// browser keeps cookies and follows redirects. It calls the server's handler without a network.
+type browser struct {
+	t      testing.TB
+	client *http.Client
+	header http.Header
+}
+
+// webPage is the response at the end of any redirects.
+type webPage struct {
+	*goquery.Document
+	Status int
+	Path   string
+	Header http.Header
+}
+
+type handlerTransport struct{ handler http.Handler }
+
+func (h handlerTransport) RoundTrip(request *http.Request) (*http.Response, error) {
+	serverRequest := httptest.NewRequestWithContext(request.Context(), request.Method, request.URL.String(), request.Body)
+	serverRequest.Header = request.Header
+	recorder := httptest.NewRecorder()
+	h.handler.ServeHTTP(recorder, serverRequest)
+	response := recorder.Result()
+	response.Request = request
+	return response, nil
+}
+
+func newBrowser(f *testkit.Fixture) *browser {
+	jar, err := cookiejar.New(nil)
+	require.NoError(f.T, err)
+	return &browser{t: f.T, client: &http.Client{Jar: jar, Transport: handlerTransport{f.Handler}}, header: http.Header{}}
+}
+
+func (b *browser) signIn(email, password string) webPage {
+	return b.post("/admin/sign-in", url.Values{"email": {email}, "password": {password}})
+}
+
+func (b *browser) get(path string) webPage { return b.send(http.MethodGet, path, "", nil) }
+
+func (b *browser) post(path string, values url.Values) webPage {
+	return b.send(http.MethodPost, path, "application/x-www-form-urlencoded", strings.NewReader(values.Encode()))
+}
+
+func (b *browser) send(method, path, contentType string, body io.Reader) webPage {
+	b.t.Helper()
+	request, err := http.NewRequestWithContext(b.t.Context(), method, siteURL+path, body)
+	require.NoError(b.t, err)
+	request.Header = b.header.Clone()
+	request.Header.Set("Content-Type", contentType)
+	response, err := b.client.Do(request)
+	require.NoError(b.t, err)
+	defer response.Body.Close()
+	document, err := goquery.NewDocumentFromReader(response.Body)
+	require.NoError(b.t, err)
+	require.NotRegexp(b.t, `\b(web|error|import)\.[a-z]\w+|<no value>`, document.Text(), "a message or parameter is missing")
+	return webPage{Document: document, Status: response.StatusCode, Path: response.Request.URL.Path, Header: response.Header}
+}
+
+func (p webPage) getText(selector string) string {
+	return strings.Join(strings.Fields(p.Find(selector).Text()), " ")
+}
+
+func (p webPage) getFieldError(field string) string {
+	return p.getText("#" + field + "-notes .field-error")
+}
+
+func (p webPage) getFieldValue(field string) string {
+	return p.Find("[name='"+field+"']").AttrOr("value", "")
+}

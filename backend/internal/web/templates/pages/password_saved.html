@@ -1,0 +1,4 @@
+{{define "content"}}
+  <p class="alert success">{{template "icon" "phone-portrait"}}{{t "web.password.saved" "Email" .Data.Email}}</p>
+  {{if ne .Data.Role "staff"}}<a class="button primary" href="/admin/sign-in">{{t "web.password.signInHere"}}</a>{{end}}
+{{end}}
