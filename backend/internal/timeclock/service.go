@@ -2,6 +2,7 @@
 package timeclock
 
 import (
+	"tapshift/backend/internal/jobs"
 	"tapshift/backend/internal/notification"
 	"tapshift/backend/internal/platform"
 )
@@ -12,7 +13,10 @@ type Service struct {
 	notifications *notification.Service
 }
 
-// NewService returns a Service.
+// NewService returns a Service and registers its jobs.
 func NewService(dependencies platform.Dependencies, notifications *notification.Service) *Service {
-	return &Service{Dependencies: dependencies, notifications: notifications}
+	service := &Service{Dependencies: dependencies, notifications: notifications}
+	jobs.RegisterPeriodic(dependencies.Jobs, flagOverdueEntriesArgs{}, overdueCheckInterval, service.FlagOverdueEntries)
+	jobs.RegisterPeriodic(dependencies.Jobs, eraseExpiredCoordinatesArgs{}, coordinateCheckInterval, service.EraseExpiredCoordinates)
+	return service
 }
