@@ -36,3 +36,16 @@ func SummarizeEntries(entries []PricedEntry) Summary {
 	}
 	return summary
 }
+
+// AllocateCents returns a cost in cents per entry id. Rounding each entry alone would not add up to
+// the employee's row, so each entry gets the step in the employee's rounded running total.
+func AllocateCents(entries []PricedEntry) map[uuid.UUID]int64 {
+	centsByEntry := make(map[uuid.UUID]int64, len(entries))
+	runningCosts := map[uuid.UUID]ExactCost{}
+	for _, entry := range entries {
+		previousCost := runningCosts[entry.UserID]
+		runningCosts[entry.UserID] += entry.Cost
+		centsByEntry[entry.ID] = runningCosts[entry.UserID].RoundToCents() - previousCost.RoundToCents()
+	}
+	return centsByEntry
+}

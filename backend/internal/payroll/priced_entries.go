@@ -22,6 +22,12 @@ func LoadPricedEntries(ctx context.Context, querier postgres.Querier, orgID uuid
 	if err != nil {
 		return nil, fmt.Errorf("list users with entries: %w", err)
 	}
+	entries, err := priceUserEntries(ctx, querier, orgID, userIDs, from, to)
+	return pay.FilterEntries(entries, venueIDs, from, to), err
+}
+
+// priceUserEntries prices the users' work at every venue from the Monday on or before from.
+func priceUserEntries(ctx context.Context, querier postgres.Querier, orgID uuid.UUID, userIDs []uuid.UUID, from, to calendar.Date) ([]pay.PricedEntry, error) {
 	entries, err := postgres.QueryRows[pay.Entry](ctx, querier, `
 		SELECT id, user_id, venue_id, work_date, clock_in_at AS start_at, clock_out_at AS end_at FROM time_entries
 		WHERE org_id = $1 AND user_id = ANY($2) AND work_date BETWEEN $3 AND $4 AND status IN ('closed', 'corrected')`,
@@ -33,5 +39,5 @@ func LoadPricedEntries(ctx context.Context, querier postgres.Querier, orgID uuid
 	if err != nil {
 		return nil, err
 	}
-	return pay.FilterEntries(pay.PriceEntries(entries, terms), venueIDs, from, to), nil
+	return pay.PriceEntries(entries, terms), nil
 }
