@@ -3,13 +3,13 @@ CREATE TABLE correction_requests (
     org_id       uuid NOT NULL REFERENCES organizations,
     venue_id     uuid NOT NULL REFERENCES venues,
     user_id      uuid NOT NULL REFERENCES users,
-    -- NULL when the request is for a missing entry.
+    -- NULL for a missing entry, until approval creates it.
     entry_id     uuid REFERENCES time_entries,
     work_date    date NOT NULL,
     clock_in_at  timestamptz NOT NULL,
     clock_out_at timestamptz NOT NULL,
     reason       text NOT NULL,
-    status       text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'approved', 'rejected')),
+    status       text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'approved', 'rejected', 'cancelled')),
     decided_by   uuid REFERENCES users,
     decided_at   timestamptz,
     comment      text NOT NULL DEFAULT '',
@@ -19,3 +19,5 @@ CREATE TABLE correction_requests (
     CONSTRAINT correction_requests_client_id_key UNIQUE (user_id, client_id)
 );
 CREATE INDEX correction_requests_venue_index ON correction_requests (venue_id, status, work_date);
+CREATE INDEX correction_requests_user_index ON correction_requests (user_id, created_at DESC);
+CREATE UNIQUE INDEX correction_requests_pending_key ON correction_requests (entry_id) WHERE status = 'pending';

@@ -1,0 +1,57 @@
+paths:
+  /pending-actions:
+    get:
+      operationId: getPendingActions
+      summary: Summarizes the work that waits for the caller as a manager
+      parameters:
+        - $ref: '#/components/parameters/VenueFilter'
+      responses:
+        '200':
+          description: The summary
+          content: { application/json: { schema: { $ref: '#/components/schemas/PendingActions' } } }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  schemas:
+    PendingDayOffs:
+      type: object
+      required: [count]
+      properties:
+        count: { type: integer }
+        oldestCreatedAt: { $ref: '#/components/schemas/Instant' }
+    PendingReports:
+      type: object
+      required: [count, titles]
+      properties:
+        count: { type: integer }
+        titles: { type: array, description: The newest three., items: { type: string } }
+    PendingFlaggedEntries:
+      type: object
+      required: [count, flags]
+      properties:
+        count: { type: integer }
+        flags:
+          { type: array, description: Each flag once., items: { $ref: '#/components/schemas/ReviewFlag' } }
+    PendingCorrections:
+      type: object
+      required: [count, userNames]
+      properties:
+        count: { type: integer }
+        userNames: { type: array, description: At most three., items: { type: string } }
+    UnpublishedWeek:
+      type: object
+      description: Next week at an active venue that has drafts or no published shift.
+      required: [venueId, venueName, week, draftCount]
+      properties:
+        venueId: { $ref: '#/components/schemas/Id' }
+        venueName: { type: string }
+        week: { $ref: '#/components/schemas/Date' }
+        draftCount: { type: integer }
+    PendingActions:
+      type: object
+      required: [dayOffs, reports, flaggedEntries, corrections, unpublishedWeeks]
+      properties:
+        dayOffs: { $ref: '#/components/schemas/PendingDayOffs' }
+        reports: { $ref: '#/components/schemas/PendingReports' }
+        flaggedEntries: { $ref: '#/components/schemas/PendingFlaggedEntries' }
+        corrections: { $ref: '#/components/schemas/PendingCorrections' }
+        unpublishedWeeks: { type: array, items: { $ref: '#/components/schemas/UnpublishedWeek' } }

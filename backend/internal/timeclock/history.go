@@ -1,0 +1,76 @@
+package timeclock
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"tapshift/backend/api"
+	"tapshift/backend/internal/access"
+	"tapshift/backend/internal/audit"
+	"tapshift/backend/internal/calendar"
+	"tapshift/backend/internal/live"
+	"tapshift/backend/internal/notification"
+	"tapshift/backend/internal/postgres"
+)
+
+// historyEntityType is the audit log's entity_type for time entries.
+const historyEntityType = "timeEntry"
+
+var historyActions = []api.TimeEntryAction{
+	api.TimeEntryActionAdd, api.TimeEntryActionClose, api.TimeEntryActionCorrect, api.TimeEntryActionVoid, api.TimeEntryActionAccept,
+}
+
+// historyRecord describes a manager's change to an entry. before is nil for a new entry.
+type historyRecord struct {
+	entryID uuid.UUID
+	action  api.TimeEntryAction
+	reason  string
+	before  *api.TimeEntrySnapshot
+}
+
+func takeSnapshot(entry api.TimeEntry) *api.TimeEntrySnapshot {
+	return &api.TimeEntrySnapshot{ClockInAt: entry.ClockInAt, ClockOutAt: entry.ClockOutAt, Status: entry.Status, Flags: entry.Flags}
+}
+
+// recordChange audits a change that tx has already written, publishes it, and returns the changed entry.
+func (s *Service) recordChange(ctx context.Context, tx *postgres.Tx, actor access.Actor, record historyRecord) (api.TimeEntry, error) {
+	entry, err := LoadEntry(ctx, tx, actor.OrgID, record.entryID)
+	if err != nil {
+		return api.TimeEntry{}, err
+	}
+	s.publishReviewChange(tx, entry.VenueID, entry.UserID)
+	return entry, audit.WriteRecord(ctx, tx, audit.Record{
+		OrgID: actor.OrgID, ActorID: &actor.UserID, EntityType: historyEntityType, EntityID: entry.ID.String(),
+		Action: string(record.action), Reason: record.reason, Before: record.before, After: takeSnapshot(entry), CreatedAt: s.Now(),
+	})
+}
+
+func (s *Service) publishReviewChange(tx *postgres.Tx, venueID, userID uuid.UUID) {
+	s.Live.PublishAfterCommit(tx, live.Event{
+		Topic: api.LiveTopicTimeEntries, ManagerVenueIDs: []uuid.UUID{venueID}, UserIDs: []uuid.UUID{userID},
+	})
+}
+
+func (s *Service) notifyEmployee(ctx context.Context, tx *postgres.Tx, actor access.Actor, kind string, entry api.TimeEntry) error {
+	return s.notifications.NotifyUsers(ctx, tx, actor, []uuid.UUID{entry.UserID}, notification.Message{
+		Kind: kind, RefType: api.NotificationRefTypeTimeEntry, RefID: entry.ID.String(), EmailIfUnread: true,
+		Params: notification.Params{
+			Texts: map[string]string{"Name": actor.DisplayName, "Reason": entry.CorrectionReason},
+			Dates: map[string]calendar.Date{"Date": entry.WorkDate},
+		},
+	})
+}
+
+func loadHistory(ctx context.Context, querier postgres.Querier, orgID, entryID uuid.UUID) ([]api.TimeEntryChange, error) {
+	history, err := postgres.QueryRows[api.TimeEntryChange](ctx, querier, `
+		SELECT action, users.display_name AS actor_name, reason, before, after, audit_log.created_at
+		FROM audit_log JOIN users ON users.id = actor_id
+		WHERE audit_log.org_id = $1 AND entity_type = $2 AND entity_id = $3 AND action = ANY($4)
+		ORDER BY audit_log.id`, orgID, historyEntityType, entryID.String(), historyActions)
+	if err != nil {
+		return nil, fmt.Errorf("list time entry history: %w", err)
+	}
+	return history, nil
+}
