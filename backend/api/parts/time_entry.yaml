@@ -143,7 +143,9 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/TimeEntry' } }
         nextCursor: { type: string }
-    TimeEntryAction: { type: string, enum: [add, close, correct, void, accept] }
+    TimeEntryAction:
+      type: string
+      enum: [clockIn, clockOut, flagOverdue, closeOverdue, add, close, correct, void, accept]
     TimeEntrySnapshot:
       type: object
       description: One version of an entry.
@@ -155,10 +157,10 @@ components:
         flags: { type: array, items: { $ref: '#/components/schemas/ReviewFlag' } }
     TimeEntryChange:
       type: object
-      required: [action, actorName, reason, after, createdAt]
+      required: [action, reason, after, createdAt]
       properties:
         action: { $ref: '#/components/schemas/TimeEntryAction' }
-        actorName: { type: string }
+        actorName: { type: string, description: Absent for a background job. }
         reason: { type: string }
         before: { $ref: '#/components/schemas/TimeEntrySnapshot' }
         after: { $ref: '#/components/schemas/TimeEntrySnapshot' }
@@ -171,7 +173,7 @@ components:
         history:
           {
             type: array,
-            description: 'The changes made by managers, oldest first.',
+            description: 'Every change, oldest first.',
             items: { $ref: '#/components/schemas/TimeEntryChange' },
           }
         pendingRequest: { $ref: '#/components/schemas/CorrectionRequest' }

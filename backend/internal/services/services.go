@@ -8,6 +8,7 @@ import (
 	"tapshift/backend/internal/mail"
 	"tapshift/backend/internal/notification"
 	"tapshift/backend/internal/organization"
+	"tapshift/backend/internal/overview"
 	"tapshift/backend/internal/payroll"
 	"tapshift/backend/internal/platform"
 	"tapshift/backend/internal/schedule"
@@ -29,6 +30,7 @@ type Services struct {
 	Schedule      *schedule.Service
 	TimeClock     *timeclock.Service
 	Payroll       *payroll.Service
+	Overview      *overview.Service
 	Finance       *finance.Service
 	IssueReports  *issuereport.Service
 }
@@ -48,6 +50,7 @@ func New(dependencies platform.Dependencies, options Options) (*Services, error)
 		Schedule:      schedule.NewService(dependencies, notifications),
 		TimeClock:     timeclock.NewService(dependencies, notifications),
 		Payroll:       payroll.NewService(dependencies),
+		Overview:      overview.NewService(dependencies),
 		Finance:       finance.NewService(dependencies),
 		IssueReports:  issuereport.NewService(dependencies, notifications),
 	}, nil

@@ -18,10 +18,6 @@ import (
 // historyEntityType is the audit log's entity_type for time entries.
 const historyEntityType = "timeEntry"
 
-var historyActions = []api.TimeEntryAction{
-	api.TimeEntryActionAdd, api.TimeEntryActionClose, api.TimeEntryActionCorrect, api.TimeEntryActionVoid, api.TimeEntryActionAccept,
-}
-
 // historyRecord describes a manager's change to an entry. before is nil for a new entry.
 type historyRecord struct {
 	entryID uuid.UUID
@@ -63,12 +59,13 @@ func (s *Service) notifyEmployee(ctx context.Context, tx *postgres.Tx, actor acc
 	})
 }
 
+// loadHistory reads the entry's audit records. Each holds at least the fields of api.TimeEntrySnapshot.
 func loadHistory(ctx context.Context, querier postgres.Querier, orgID, entryID uuid.UUID) ([]api.TimeEntryChange, error) {
 	history, err := postgres.QueryRows[api.TimeEntryChange](ctx, querier, `
 		SELECT action, users.display_name AS actor_name, reason, before, after, audit_log.created_at
-		FROM audit_log JOIN users ON users.id = actor_id
-		WHERE audit_log.org_id = $1 AND entity_type = $2 AND entity_id = $3 AND action = ANY($4)
-		ORDER BY audit_log.id`, orgID, historyEntityType, entryID.String(), historyActions)
+		FROM audit_log LEFT JOIN users ON users.id = actor_id
+		WHERE audit_log.org_id = $1 AND entity_type = $2 AND entity_id = $3
+		ORDER BY audit_log.id`, orgID, historyEntityType, entryID.String())
 	if err != nil {
 		return nil, fmt.Errorf("list time entry history: %w", err)
 	}

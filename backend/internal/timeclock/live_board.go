@@ -15,7 +15,7 @@ import (
 )
 
 const (
-	boardOverdueAge = 16 * time.Hour
+	boardOverdueAge  = 16 * time.Hour
 	boardEarlyWindow = time.Hour
 )
 
