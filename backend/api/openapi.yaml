@@ -181,6 +181,108 @@ paths:
                 $ref: "#/components/schemas/ClockState"
         default:
           $ref: "#/components/responses/Error"
+  /correction-requests:
+    get:
+      operationId: listPendingCorrectionRequests
+      summary: Lists the pending correction requests that the caller may decide
+      parameters:
+        - $ref: "#/components/parameters/VenueFilter"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The requests, newest first
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CorrectionRequestList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createCorrectionRequest
+      summary: Asks a manager to correct or add one of the caller's entries
+      description: entryId or entryClientId names a wrong entry, whose venue then replaces venueId. The request is for a
+        missing entry without them, if the entry is voided, or if no entry has entryClientId because its clock-in was
+        refused. A new request cancels the pending one for the same entry.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateCorrectionRequest"
+      responses:
+        "200":
+          description: The request
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CorrectionRequest"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/correction-requests:
+    get:
+      operationId: listOwnCorrectionRequests
+      summary: Lists the caller's correction requests
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The requests, newest first
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CorrectionRequestList"
+        default:
+          $ref: "#/components/responses/Error"
+  /correction-requests/{id}:
+    get:
+      operationId: getCorrectionRequest
+      summary: Returns a correction request, to its requester and to the managers of its venue
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The request
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CorrectionRequestDetail"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: decideCorrectionRequest
+      summary: Approves or rejects a pending correction request
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DecideCorrectionRequest"
+      responses:
+        "200":
+          description: The request
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CorrectionRequest"
+        default:
+          $ref: "#/components/responses/Error"
+  /correction-requests/{id}/cancel:
+    post:
+      operationId: cancelCorrectionRequest
+      summary: Withdraws the caller's pending correction request
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The request
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CorrectionRequest"
+        default:
+          $ref: "#/components/responses/Error"
   /me/day-offs:
     get:
       operationId: listOwnDayOffs
@@ -303,6 +405,36 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/DayOff"
+        default:
+          $ref: "#/components/responses/Error"
+  /live-board:
+    get:
+      operationId: getLiveBoard
+      summary: Returns who is clocked in, who is missing a clock-in, and who starts later today
+      parameters:
+        - $ref: "#/components/parameters/VenueFilter"
+      responses:
+        "200":
+          description: The board
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LiveBoard"
+        default:
+          $ref: "#/components/responses/Error"
+  /pending-actions:
+    get:
+      operationId: getPendingActions
+      summary: Summarizes the work that waits for the caller as a manager
+      parameters:
+        - $ref: "#/components/parameters/VenueFilter"
+      responses:
+        "200":
+          description: The summary
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PendingActions"
         default:
           $ref: "#/components/responses/Error"
   /me/shifts:
@@ -482,6 +614,134 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Profile"
+        default:
+          $ref: "#/components/responses/Error"
+  /time-entries/manual:
+    post:
+      operationId: createManualEntry
+      summary: Adds a time entry for an employee, also one who has left
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateManualEntryRequest"
+      responses:
+        "200":
+          description: The entry
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TimeEntry"
+        default:
+          $ref: "#/components/responses/Error"
+  /time-entries/flagged:
+    get:
+      operationId: listFlaggedEntries
+      summary: Lists the entries with review flags that the caller may change
+      parameters:
+        - $ref: "#/components/parameters/VenueFilter"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The entries, newest first
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FlaggedEntryList"
+        default:
+          $ref: "#/components/responses/Error"
+  /time-entries/employees:
+    get:
+      operationId: listEntryEmployees
+      summary: Lists the people for whom the caller may add an entry at a venue
+      parameters:
+        - $ref: "#/components/parameters/VenueId"
+      responses:
+        "200":
+          description: The people by name, former employees last
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EntryEmployeeList"
+        default:
+          $ref: "#/components/responses/Error"
+  /time-entries/{id}:
+    get:
+      operationId: getTimeEntry
+      summary: Returns an entry with its history, to its employee and to the managers of its venue
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The entry
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TimeEntryDetail"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: correctTimeEntry
+      summary: Changes the times of an entry and clears its flags
+      description: With clockOutAt, an open entry is closed. Only an open entry may omit it, and then stays open.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CorrectTimeEntryRequest"
+      responses:
+        "200":
+          description: The entry
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TimeEntry"
+        default:
+          $ref: "#/components/responses/Error"
+  /time-entries/{id}/void:
+    post:
+      operationId: voidTimeEntry
+      summary: Removes an entry from hours and cost, and keeps it on record
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VoidTimeEntryRequest"
+      responses:
+        "200":
+          description: The entry
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TimeEntry"
+        default:
+          $ref: "#/components/responses/Error"
+  /time-entries/{id}/accept:
+    post:
+      operationId: acceptTimeEntry
+      summary: Clears the flags of an entry without changing its times
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AcceptTimeEntryRequest"
+      responses:
+        "200":
+          description: The entry
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TimeEntry"
         default:
           $ref: "#/components/responses/Error"
 components:
@@ -739,6 +999,135 @@ components:
         hasPendingCorrection:
           type: boolean
           description: A correction request for openEntry awaits a decision.
+    CorrectionRequestStatus:
+      type: string
+      enum:
+        - pending
+        - approved
+        - rejected
+        - cancelled
+    CorrectionDecision:
+      type: string
+      enum:
+        - approved
+        - rejected
+    CorrectionRequest:
+      type: object
+      description: A request for a missing entry has no entryId until it is approved.
+      required:
+        - id
+        - userId
+        - userName
+        - venueId
+        - venueName
+        - workDate
+        - clockInAt
+        - clockOutAt
+        - reason
+        - status
+        - comment
+        - isPayrollLocked
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        userId:
+          $ref: "#/components/schemas/Id"
+        userName:
+          type: string
+        venueId:
+          $ref: "#/components/schemas/Id"
+        venueName:
+          type: string
+        entryId:
+          $ref: "#/components/schemas/Id"
+        workDate:
+          $ref: "#/components/schemas/Date"
+        clockInAt:
+          $ref: "#/components/schemas/Instant"
+        clockOutAt:
+          $ref: "#/components/schemas/Instant"
+        reason:
+          type: string
+        status:
+          $ref: "#/components/schemas/CorrectionRequestStatus"
+        decidedByName:
+          type: string
+        decidedAt:
+          $ref: "#/components/schemas/Instant"
+        comment:
+          type: string
+        isPayrollLocked:
+          type: boolean
+          description: Approval would change a locked date, so only an owner decides.
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+    CorrectionRequestList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CorrectionRequest"
+        nextCursor:
+          type: string
+    CorrectionRequestDetail:
+      type: object
+      description: overlappingEntryId is present only if the caller may read that entry.
+      required:
+        - request
+        - hasOverlap
+        - canDecide
+      properties:
+        request:
+          $ref: "#/components/schemas/CorrectionRequest"
+        entry:
+          $ref: "#/components/schemas/TimeEntry"
+        hasOverlap:
+          type: boolean
+          description: The request is pending and its times overlap another entry of the requester.
+        overlappingEntryId:
+          $ref: "#/components/schemas/Id"
+        canDecide:
+          type: boolean
+    CreateCorrectionRequest:
+      type: object
+      required:
+        - venueId
+        - clockInAt
+        - clockOutAt
+        - reason
+      properties:
+        clientId:
+          $ref: "#/components/schemas/Id"
+        venueId:
+          $ref: "#/components/schemas/Id"
+        entryId:
+          $ref: "#/components/schemas/Id"
+        entryClientId:
+          $ref: "#/components/schemas/Id"
+        clockInAt:
+          $ref: "#/components/schemas/Instant"
+        clockOutAt:
+          $ref: "#/components/schemas/Instant"
+        reason:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=2000
+    DecideCorrectionRequest:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          $ref: "#/components/schemas/CorrectionDecision"
+        comment:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=2000
     DayOffType:
       type: string
       enum:
@@ -912,6 +1301,187 @@ components:
           x-go-type-skip-optional-pointer: true
           x-oapi-codegen-extra-tags:
             validate: max=2000
+    LiveBoardEntry:
+      type: object
+      description: An open time entry, with the published shift that it covers.
+      required:
+        - entryId
+        - userId
+        - userName
+        - venueId
+        - venueName
+        - clockInAt
+        - flags
+        - isOverdue
+      properties:
+        entryId:
+          $ref: "#/components/schemas/Id"
+        userId:
+          $ref: "#/components/schemas/Id"
+        userName:
+          type: string
+        venueId:
+          $ref: "#/components/schemas/Id"
+        venueName:
+          type: string
+        clockInAt:
+          $ref: "#/components/schemas/Instant"
+        shiftId:
+          $ref: "#/components/schemas/Id"
+        positionName:
+          type: string
+        flags:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReviewFlag"
+        isOverdue:
+          type: boolean
+          description: Open for 16 hours or more.
+    LiveBoardShift:
+      type: object
+      description: A published shift that no time entry covers.
+      required:
+        - shiftId
+        - userId
+        - userName
+        - venueId
+        - venueName
+        - positionName
+        - startAt
+        - endAt
+        - lateMinutes
+        - hasDayOff
+      properties:
+        shiftId:
+          $ref: "#/components/schemas/Id"
+        userId:
+          $ref: "#/components/schemas/Id"
+        userName:
+          type: string
+        venueId:
+          $ref: "#/components/schemas/Id"
+        venueName:
+          type: string
+        positionName:
+          type: string
+        startAt:
+          $ref: "#/components/schemas/Instant"
+        endAt:
+          $ref: "#/components/schemas/Instant"
+        lateMinutes:
+          type: integer
+          description: Whole minutes since startAt; 0 before it.
+        hasDayOff:
+          type: boolean
+          description: The employee has an approved absence on the date of the shift.
+    LiveBoard:
+      type: object
+      required:
+        - generatedAt
+        - working
+        - missing
+        - upcoming
+      properties:
+        generatedAt:
+          $ref: "#/components/schemas/Instant"
+        working:
+          type: array
+          items:
+            $ref: "#/components/schemas/LiveBoardEntry"
+        missing:
+          type: array
+          items:
+            $ref: "#/components/schemas/LiveBoardShift"
+        upcoming:
+          type: array
+          items:
+            $ref: "#/components/schemas/LiveBoardShift"
+    PendingDayOffs:
+      type: object
+      required:
+        - count
+      properties:
+        count:
+          type: integer
+        oldestCreatedAt:
+          $ref: "#/components/schemas/Instant"
+    PendingReports:
+      type: object
+      required:
+        - count
+        - titles
+      properties:
+        count:
+          type: integer
+        titles:
+          type: array
+          description: The newest three.
+          items:
+            type: string
+    PendingFlaggedEntries:
+      type: object
+      required:
+        - count
+        - flags
+      properties:
+        count:
+          type: integer
+        flags:
+          type: array
+          description: Each flag once.
+          items:
+            $ref: "#/components/schemas/ReviewFlag"
+    PendingCorrections:
+      type: object
+      required:
+        - count
+        - userNames
+      properties:
+        count:
+          type: integer
+        userNames:
+          type: array
+          description: At most three.
+          items:
+            type: string
+    UnpublishedWeek:
+      type: object
+      description: Next week at an active venue that has drafts or no published shift.
+      required:
+        - venueId
+        - venueName
+        - week
+        - draftCount
+      properties:
+        venueId:
+          $ref: "#/components/schemas/Id"
+        venueName:
+          type: string
+        week:
+          $ref: "#/components/schemas/Date"
+        draftCount:
+          type: integer
+    PendingActions:
+      type: object
+      required:
+        - dayOffs
+        - reports
+        - flaggedEntries
+        - corrections
+        - unpublishedWeeks
+      properties:
+        dayOffs:
+          $ref: "#/components/schemas/PendingDayOffs"
+        reports:
+          $ref: "#/components/schemas/PendingReports"
+        flaggedEntries:
+          $ref: "#/components/schemas/PendingFlaggedEntries"
+        corrections:
+          $ref: "#/components/schemas/PendingCorrections"
+        unpublishedWeeks:
+          type: array
+          items:
+            $ref: "#/components/schemas/UnpublishedWeek"
     ShiftStatus:
       type: string
       enum:
@@ -1462,5 +2032,171 @@ components:
           $ref: "#/components/schemas/Id"
         correctionReason:
           type: string
+        version:
+          type: integer
+    FlaggedEntryList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TimeEntry"
+        nextCursor:
+          type: string
+    TimeEntryAction:
+      type: string
+      enum:
+        - clockIn
+        - clockOut
+        - flagOverdue
+        - closeOverdue
+        - add
+        - close
+        - correct
+        - void
+        - accept
+    TimeEntrySnapshot:
+      type: object
+      description: One version of an entry.
+      required:
+        - clockInAt
+        - status
+        - flags
+      properties:
+        clockInAt:
+          $ref: "#/components/schemas/Instant"
+        clockOutAt:
+          $ref: "#/components/schemas/Instant"
+        status:
+          $ref: "#/components/schemas/TimeEntryStatus"
+        flags:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReviewFlag"
+    TimeEntryChange:
+      type: object
+      required:
+        - action
+        - reason
+        - after
+        - createdAt
+      properties:
+        action:
+          $ref: "#/components/schemas/TimeEntryAction"
+        actorName:
+          type: string
+          description: Absent for a background job.
+        reason:
+          type: string
+        before:
+          $ref: "#/components/schemas/TimeEntrySnapshot"
+        after:
+          $ref: "#/components/schemas/TimeEntrySnapshot"
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+    TimeEntryDetail:
+      type: object
+      required:
+        - entry
+        - history
+        - isPayrollLocked
+        - canChange
+      properties:
+        entry:
+          $ref: "#/components/schemas/TimeEntry"
+        history:
+          type: array
+          description: Every change, oldest first.
+          items:
+            $ref: "#/components/schemas/TimeEntryChange"
+        pendingRequest:
+          $ref: "#/components/schemas/CorrectionRequest"
+        isPayrollLocked:
+          type: boolean
+        canChange:
+          type: boolean
+          description: Whether the caller may correct, void or accept the entry now.
+    EntryEmployee:
+      type: object
+      required:
+        - id
+        - displayName
+        - isFormer
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        displayName:
+          type: string
+        isFormer:
+          type: boolean
+          description: Deactivated, or no longer assigned to the venue.
+    EntryEmployeeList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/EntryEmployee"
+    CreateManualEntryRequest:
+      type: object
+      required:
+        - userId
+        - venueId
+        - clockInAt
+        - clockOutAt
+        - reason
+      properties:
+        clientId:
+          $ref: "#/components/schemas/Id"
+        userId:
+          $ref: "#/components/schemas/Id"
+        venueId:
+          $ref: "#/components/schemas/Id"
+        clockInAt:
+          $ref: "#/components/schemas/Instant"
+        clockOutAt:
+          $ref: "#/components/schemas/Instant"
+        reason:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=2000
+    CorrectTimeEntryRequest:
+      type: object
+      required:
+        - clockInAt
+        - reason
+        - version
+      properties:
+        clockInAt:
+          $ref: "#/components/schemas/Instant"
+        clockOutAt:
+          $ref: "#/components/schemas/Instant"
+        reason:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=2000
+        version:
+          type: integer
+    VoidTimeEntryRequest:
+      type: object
+      required:
+        - reason
+        - version
+      properties:
+        reason:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=2000
+        version:
+          type: integer
+    AcceptTimeEntryRequest:
+      type: object
+      required:
+        - version
+      properties:
         version:
           type: integer

@@ -14,11 +14,6 @@ import (
 	"tapshift/backend/internal/postgres"
 )
 
-const (
-	boardOverdueAge  = 16 * time.Hour
-	boardEarlyWindow = time.Hour
-)
-
 // GetLiveBoard returns the open entries, the running shifts without an entry, and today's later
 // shifts, at one venue or, for a nil venueID, at all the actor's venues.
 func (s *Service) GetLiveBoard(ctx context.Context, actor access.Actor, venueID *uuid.UUID) (api.LiveBoard, error) {
@@ -75,7 +70,7 @@ func listBoardEntries(ctx context.Context, querier postgres.Querier, actor acces
 		LEFT JOIN positions ON positions.id = shifts.position_id
 		WHERE entry.org_id = $1 AND entry.venue_id = ANY($2) AND entry.status = 'open'
 		ORDER BY lower(users.display_name), entry.id`,
-		actor.OrgID, venueIDs, now, now.Add(boardEarlyWindow), now.Add(-boardOverdueAge))
+		actor.OrgID, venueIDs, now, now.Add(shiftLeadTime), now.Add(-maxOpenDuration))
 	if err != nil {
 		return nil, fmt.Errorf("list open entries: %w", err)
 	}
