@@ -11,21 +11,15 @@ import (
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/apperror"
-	"tapshift/backend/internal/audit"
-	"tapshift/backend/internal/live"
 	"tapshift/backend/internal/postgres"
 )
 
 const (
 	// maxOpenDuration is how long an entry may stay open before its clock-out counts as missed.
-	maxOpenDuration    = 16 * time.Hour
-	maxDeviceTimeLead  = time.Hour
-	maxDeviceTimeAge   = 30 * 24 * time.Hour
-	maxUnflaggedSkew   = 5 * time.Minute
-	clockInAction      = "clockIn"
-	clockOutAction     = "clockOut"
-	flagOverdueAction  = "flagOverdue"
-	closeOverdueAction = "closeOverdue"
+	maxOpenDuration   = 16 * time.Hour
+	maxDeviceTimeLead = time.Hour
+	maxDeviceTimeAge  = 30 * 24 * time.Hour
+	maxUnflaggedSkew  = 5 * time.Minute
 )
 
 var (
@@ -89,30 +83,4 @@ func loadGeofence(ctx context.Context, querier postgres.Querier, orgID, venueID 
 		return api.Venue{}, fmt.Errorf("read venue: %w", err)
 	}
 	return venue, nil
-}
-
-// clockChange describes a write to a time entry by a clock event or a job.
-type clockChange struct {
-	orgID uuid.UUID
-	// actorID is nil for a job.
-	actorID *uuid.UUID
-	entryID uuid.UUID
-	action  string
-	// before is nil for a new entry.
-	before *api.TimeEntry
-}
-
-// recordClockChange audits and publishes change, and returns the entry as it is now.
-func (s *Service) recordClockChange(ctx context.Context, tx *postgres.Tx, change clockChange) (api.TimeEntry, error) {
-	entry, err := LoadEntry(ctx, tx, change.orgID, change.entryID)
-	if err != nil {
-		return api.TimeEntry{}, err
-	}
-	s.Live.PublishAfterCommit(tx, live.Event{
-		Topic: api.LiveTopicTimeEntries, ManagerVenueIDs: []uuid.UUID{entry.VenueID}, UserIDs: []uuid.UUID{entry.UserID},
-	})
-	return entry, audit.WriteRecord(ctx, tx, audit.Record{
-		OrgID: change.orgID, ActorID: change.actorID, EntityType: "timeEntry", EntityID: entry.ID.String(),
-		Action: change.action, Before: change.before, After: entry, CreatedAt: s.Now(),
-	})
 }

@@ -99,7 +99,7 @@ func (s *Service) recordClockIn(ctx context.Context, tx *postgres.Tx, actor acce
 	if err != nil {
 		return api.TimeEntry{}, fmt.Errorf("insert clock-in: %w", err)
 	}
-	return s.recordClockChange(ctx, tx, clockChange{orgID: actor.OrgID, actorID: &actor.UserID, entryID: entryID, action: clockInAction})
+	return s.recordEntryChange(ctx, tx, entryChange{orgID: actor.OrgID, actorID: &actor.UserID, entryID: entryID, action: api.TimeEntryActionClockIn})
 }
 
 func requireClockInLocation(venue api.Venue, measurement api.FixMeasurement) error {
@@ -150,7 +150,7 @@ func (s *Service) closeOverdueEntry(ctx context.Context, tx *postgres.Tx, actor 
 	if err != nil {
 		return fmt.Errorf("close overdue entry: %w", err)
 	}
-	_, err = s.recordClockChange(ctx, tx, clockChange{orgID: actor.OrgID, entryID: entry.ID, action: closeOverdueAction, before: &entry})
+	_, err = s.recordEntryChange(ctx, tx, entryChange{orgID: actor.OrgID, entryID: entry.ID, action: api.TimeEntryActionCloseOverdue, before: &entry})
 	return err
 }
 

@@ -67,7 +67,7 @@ func (s *Service) flagOverdueEntry(ctx context.Context, tx *postgres.Tx, overdue
 	if err != nil {
 		return fmt.Errorf("flag overdue entry: %w", err)
 	}
-	_, err = s.recordClockChange(ctx, tx, clockChange{orgID: overdue.OrgID, entryID: entry.ID, action: flagOverdueAction, before: &entry})
+	_, err = s.recordEntryChange(ctx, tx, entryChange{orgID: overdue.OrgID, entryID: entry.ID, action: api.TimeEntryActionFlagOverdue, before: &entry})
 	return err
 }
 

@@ -99,7 +99,7 @@ func (s *Service) recordClockOut(ctx context.Context, tx *postgres.Tx, actor acc
 	if err != nil {
 		return api.TimeEntry{}, fmt.Errorf("store clock-out: %w", err)
 	}
-	return s.recordClockChange(ctx, tx, clockChange{orgID: actor.OrgID, actorID: &actor.UserID, entryID: entry.ID, action: clockOutAction, before: &entry})
+	return s.recordEntryChange(ctx, tx, entryChange{orgID: actor.OrgID, actorID: &actor.UserID, entryID: entry.ID, action: api.TimeEntryActionClockOut, before: &entry})
 }
 
 func validateClockOut(entry api.TimeEntry, deviceTime, now time.Time) error {

@@ -102,8 +102,8 @@ func (s *Service) VoidEntry(ctx context.Context, actor access.Actor, entryID uui
 		if err != nil {
 			return api.TimeEntry{}, fmt.Errorf("void time entry: %w", err)
 		}
-		voided, err := s.recordChange(ctx, tx, actor, historyRecord{
-			entryID: entry.ID, action: api.TimeEntryActionVoid, reason: request.Reason, before: takeSnapshot(entry),
+		voided, err := s.recordEntryChange(ctx, tx, entryChange{
+			orgID: actor.OrgID, actorID: &actor.UserID, entryID: entry.ID, action: api.TimeEntryActionVoid, reason: request.Reason, before: &entry,
 		})
 		if err != nil {
 			return api.TimeEntry{}, err
@@ -125,7 +125,9 @@ func (s *Service) AcceptEntry(ctx context.Context, actor access.Actor, entryID u
 		if _, err := tx.Exec(ctx, `UPDATE time_entries SET flags = '{}', version = version + 1 WHERE id = $1`, entry.ID); err != nil {
 			return api.TimeEntry{}, fmt.Errorf("clear review flags: %w", err)
 		}
-		return s.recordChange(ctx, tx, actor, historyRecord{entryID: entry.ID, action: api.TimeEntryActionAccept, before: takeSnapshot(entry)})
+		return s.recordEntryChange(ctx, tx, entryChange{
+			orgID: actor.OrgID, actorID: &actor.UserID, entryID: entry.ID, action: api.TimeEntryActionAccept, before: &entry,
+		})
 	})
 }
 

@@ -153,7 +153,7 @@ func (s *Service) recordRequestChange(ctx context.Context, tx *postgres.Tx, acto
 	if err != nil {
 		return api.CorrectionRequest{}, err
 	}
-	s.publishReviewChange(tx, request.VenueID, request.UserID)
+	s.publishTimeChange(tx, request.VenueID, request.UserID)
 	return request, audit.WriteRecord(ctx, tx, audit.Record{
 		OrgID: actor.OrgID, ActorID: &actor.UserID, EntityType: "correctionRequest", EntityID: requestID.String(),
 		Action: action, Reason: request.Comment, After: request, CreatedAt: s.Now(),

@@ -89,7 +89,9 @@ func (s *Service) addEntry(ctx context.Context, tx *postgres.Tx, actor access.Ac
 	if err != nil {
 		return api.TimeEntry{}, classifyCorrectionError(err)
 	}
-	return s.recordChange(ctx, tx, actor, historyRecord{entryID: entryID, action: api.TimeEntryActionAdd, reason: change.reason})
+	return s.recordEntryChange(ctx, tx, entryChange{
+		orgID: actor.OrgID, actorID: &actor.UserID, entryID: entryID, action: api.TimeEntryActionAdd, reason: change.reason,
+	})
 }
 
 // applyCorrection gives entry new times, clears its flags and records the change. The caller has locked the user.
@@ -120,7 +122,9 @@ func (s *Service) applyCorrection(ctx context.Context, tx *postgres.Tx, actor ac
 	if change.closesEntry(entry) {
 		action = api.TimeEntryActionClose
 	}
-	return s.recordChange(ctx, tx, actor, historyRecord{entryID: entry.ID, action: action, reason: change.reason, before: takeSnapshot(entry)})
+	return s.recordEntryChange(ctx, tx, entryChange{
+		orgID: actor.OrgID, actorID: &actor.UserID, entryID: entry.ID, action: action, reason: change.reason, before: &entry,
+	})
 }
 
 // resolveWorkDate keeps the stored work date while the clock-in is unchanged, because the

@@ -18,32 +18,32 @@ import (
 // historyEntityType is the audit log's entity_type for time entries.
 const historyEntityType = "timeEntry"
 
-// historyRecord describes a manager's change to an entry. before is nil for a new entry.
-type historyRecord struct {
+// entryChange describes a write to a time entry.
+type entryChange struct {
+	orgID uuid.UUID
+	// actorID is nil for a job.
+	actorID *uuid.UUID
 	entryID uuid.UUID
 	action  api.TimeEntryAction
 	reason  string
-	before  *api.TimeEntrySnapshot
+	// before is nil for a new entry.
+	before *api.TimeEntry
 }
 
-func takeSnapshot(entry api.TimeEntry) *api.TimeEntrySnapshot {
-	return &api.TimeEntrySnapshot{ClockInAt: entry.ClockInAt, ClockOutAt: entry.ClockOutAt, Status: entry.Status, Flags: entry.Flags}
-}
-
-// recordChange audits a change that tx has already written, publishes it, and returns the changed entry.
-func (s *Service) recordChange(ctx context.Context, tx *postgres.Tx, actor access.Actor, record historyRecord) (api.TimeEntry, error) {
-	entry, err := LoadEntry(ctx, tx, actor.OrgID, record.entryID)
+// recordEntryChange audits and publishes a change that tx has already written, and returns the changed entry.
+func (s *Service) recordEntryChange(ctx context.Context, tx *postgres.Tx, change entryChange) (api.TimeEntry, error) {
+	entry, err := LoadEntry(ctx, tx, change.orgID, change.entryID)
 	if err != nil {
 		return api.TimeEntry{}, err
 	}
-	s.publishReviewChange(tx, entry.VenueID, entry.UserID)
+	s.publishTimeChange(tx, entry.VenueID, entry.UserID)
 	return entry, audit.WriteRecord(ctx, tx, audit.Record{
-		OrgID: actor.OrgID, ActorID: &actor.UserID, EntityType: historyEntityType, EntityID: entry.ID.String(),
-		Action: string(record.action), Reason: record.reason, Before: record.before, After: takeSnapshot(entry), CreatedAt: s.Now(),
+		OrgID: change.orgID, ActorID: change.actorID, EntityType: historyEntityType, EntityID: entry.ID.String(),
+		Action: string(change.action), Reason: change.reason, Before: change.before, After: entry, CreatedAt: s.Now(),
 	})
 }
 
-func (s *Service) publishReviewChange(tx *postgres.Tx, venueID, userID uuid.UUID) {
+func (s *Service) publishTimeChange(tx *postgres.Tx, venueID, userID uuid.UUID) {
 	s.Live.PublishAfterCommit(tx, live.Event{
 		Topic: api.LiveTopicTimeEntries, ManagerVenueIDs: []uuid.UUID{venueID}, UserIDs: []uuid.UUID{userID},
 	})
