@@ -15,9 +15,12 @@ CREATE INDEX notifications_user_index ON notifications (user_id, created_at DESC
 CREATE INDEX notifications_unread_index ON notifications (user_id) WHERE read_at IS NULL;
 CREATE INDEX notifications_email_index ON notifications (email_at) WHERE email_at IS NOT NULL;
 
+-- A registration ends with its session, so signing out removes it.
 CREATE TABLE device_registrations (
-    push_device_token text PRIMARY KEY,
+    session_id        uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
     user_id           uuid NOT NULL REFERENCES users,
+    push_device_token text NOT NULL,
     platform          text NOT NULL,
     updated_at        timestamptz NOT NULL
 );
+CREATE INDEX device_registrations_token_index ON device_registrations (push_device_token);

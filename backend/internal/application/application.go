@@ -30,12 +30,16 @@ type Options struct {
 	services.Options
 	Now    calendar.Clock
 	Logger *slog.Logger
+	// AllowedOrigins lists the origins, besides the server's own, whose pages may open the live
+	// WebSocket. Each is a host pattern for path.Match, such as "localhost:8082".
+	AllowedOrigins []string
 }
 
 // Application is the assembled server.
 type Application struct {
 	Services *services.Services
 	Handler  http.Handler
+	hub      *live.Hub
 }
 
 // New assembles the server on a migrated database. It starts nothing.
@@ -54,8 +58,10 @@ func New(db *postgres.DB, options Options) (*Application, error) {
 		return nil, err
 	}
 	web.RegisterRoutes(mux, allServices, options.Auth.PublicURL)
+	hub := live.NewHub(db, allServices.Auth, live.HubConfig{AllowedOrigins: options.AllowedOrigins})
+	mux.Handle("GET /live", hub)
 	handler := middleware.AddRequestContext(middleware.LogRequests(options.Logger, mux))
-	return &Application{Services: allServices, Handler: handler}, nil
+	return &Application{Services: allServices, Handler: handler, hub: hub}, nil
 }
 
 // RunWorkers runs the background work until ctx is cancelled.
@@ -63,6 +69,7 @@ func (a *Application) RunWorkers(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.Services.Jobs.Run(ctx) })
 	group.Go(func() error { return a.Services.Live.Run(ctx) })
+	group.Go(func() error { return a.hub.Run(ctx) })
 	return group.Wait()
 }
 

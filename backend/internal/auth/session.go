@@ -12,6 +12,7 @@ import (
 	"tapshift/backend/internal/access"
 	"tapshift/backend/internal/apperror"
 	"tapshift/backend/internal/calendar"
+	"tapshift/backend/internal/live"
 	"tapshift/backend/internal/postgres"
 )
 
@@ -83,7 +84,7 @@ func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (api.
 		WHERE id = $1 AND generation IN ($2, $2 + 1) RETURNING generation`,
 		claims.SessionID, claims.Generation, s.Now().Add(sessionLifetime)).Scan(&claims.Generation)
 	if errors.Is(err, pgx.ErrNoRows) {
-		if err := s.revokeSession(ctx, claims.SessionID); err != nil {
+		if err := s.revokeSession(ctx, claims); err != nil {
 			return api.Tokens{}, err
 		}
 		return api.Tokens{}, errSessionExpired
@@ -100,14 +101,18 @@ func (s *Service) SignOut(ctx context.Context, refreshToken string) error {
 	if !isValid {
 		return nil
 	}
-	return s.revokeSession(ctx, claims.SessionID)
+	return s.revokeSession(ctx, claims)
 }
 
-func (s *Service) revokeSession(ctx context.Context, sessionID uuid.UUID) error {
-	if _, err := s.DB.Exec(ctx, `DELETE FROM sessions WHERE id = $1`, sessionID); err != nil {
-		return fmt.Errorf("revoke session: %w", err)
-	}
-	return nil
+// revokeSession deletes the session of claims. The profile event closes its WebSocket.
+func (s *Service) revokeSession(ctx context.Context, claims tokenClaims) error {
+	return s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) error {
+		if _, err := tx.Exec(ctx, `DELETE FROM sessions WHERE id = $1`, claims.SessionID); err != nil {
+			return fmt.Errorf("revoke session: %w", err)
+		}
+		s.Live.PublishAfterCommit(tx, live.Event{Topic: api.LiveTopicProfile, UserIDs: []uuid.UUID{claims.UserID}})
+		return nil
+	})
 }
 
 // Authenticate returns the Actor of an access token.
