@@ -422,6 +422,69 @@ paths:
                 $ref: "#/components/schemas/LiveBoard"
         default:
           $ref: "#/components/responses/Error"
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: Lists the caller's notifications, newest first, in the Accept-Language locale
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationList"
+        default:
+          $ref: "#/components/responses/Error"
+  /notifications/unread-count:
+    get:
+      operationId: countUnreadNotifications
+      summary: Counts the caller's unread notifications
+      responses:
+        "200":
+          description: The count
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnreadNotificationCount"
+        default:
+          $ref: "#/components/responses/Error"
+  /notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      summary: Marks one of the caller's notifications as read, which cancels its e-mail
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: Marked
+        default:
+          $ref: "#/components/responses/Error"
+  /notifications/read-all:
+    post:
+      operationId: markAllNotificationsRead
+      summary: Marks all of the caller's notifications as read
+      responses:
+        "204":
+          description: Marked
+        default:
+          $ref: "#/components/responses/Error"
+  /me/device:
+    put:
+      operationId: registerDevice
+      summary: Registers the device of the caller's session until that session ends
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DeviceRegistration"
+      responses:
+        "204":
+          description: Registered
+        default:
+          $ref: "#/components/responses/Error"
   /pending-actions:
     get:
       operationId: getPendingActions
@@ -1504,6 +1567,34 @@ components:
           x-go-type-skip-optional-pointer: true
           x-oapi-codegen-extra-tags:
             validate: max=2000
+    LiveAuthentication:
+      type: object
+      description: The first and only message from a client of the WebSocket at /live.
+      required:
+        - accessToken
+      properties:
+        accessToken:
+          type: string
+    LiveMessageType:
+      type: string
+      enum:
+        - ready
+        - change
+        - heartbeat
+    LiveMessage:
+      type: object
+      description: A message from the WebSocket at /live. The close code 4401 means that the token or session is invalid.
+      required:
+        - type
+      properties:
+        type:
+          $ref: "#/components/schemas/LiveMessageType"
+        topics:
+          type: array
+          description: For the type change, the data to refetch.
+          items:
+            $ref: "#/components/schemas/LiveTopic"
+          x-go-type-skip-optional-pointer: true
     LiveBoardEntry:
       type: object
       description: An open time entry, with the published shift that it covers.
@@ -1599,6 +1690,68 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/LiveBoardShift"
+    Notification:
+      type: object
+      required:
+        - id
+        - kind
+        - refType
+        - refId
+        - title
+        - body
+        - read
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+        refType:
+          $ref: "#/components/schemas/NotificationRefType"
+        refId:
+          type: string
+        title:
+          type: string
+        body:
+          type: string
+        read:
+          type: boolean
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+    NotificationList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Notification"
+        nextCursor:
+          type: string
+    UnreadNotificationCount:
+      type: object
+      required:
+        - count
+      properties:
+        count:
+          type: integer
+    DeviceRegistration:
+      type: object
+      required:
+        - pushDeviceToken
+        - platform
+      properties:
+        pushDeviceToken:
+          type: string
+          description: Identifies the installation of the app.
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=255
+        platform:
+          type: string
+          description: The operating system, such as ios or android.
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=20
     PendingDayOffs:
       type: object
       required:

@@ -84,7 +84,7 @@ func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (api.
 		WHERE id = $1 AND generation IN ($2, $2 + 1) RETURNING generation`,
 		claims.SessionID, claims.Generation, s.Now().Add(sessionLifetime)).Scan(&claims.Generation)
 	if errors.Is(err, pgx.ErrNoRows) {
-		if err := s.revokeSession(ctx, claims); err != nil {
+		if err := s.revokeSession(ctx, claims.SessionID); err != nil {
 			return api.Tokens{}, err
 		}
 		return api.Tokens{}, errSessionExpired
@@ -101,16 +101,17 @@ func (s *Service) SignOut(ctx context.Context, refreshToken string) error {
 	if !isValid {
 		return nil
 	}
-	return s.revokeSession(ctx, claims)
+	return s.revokeSession(ctx, claims.SessionID)
 }
 
-// revokeSession deletes the session of claims. The profile event closes its WebSocket.
-func (s *Service) revokeSession(ctx context.Context, claims tokenClaims) error {
+// revokeSession deletes the session. The profile event closes its WebSocket.
+func (s *Service) revokeSession(ctx context.Context, sessionID uuid.UUID) error {
 	return s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) error {
-		if _, err := tx.Exec(ctx, `DELETE FROM sessions WHERE id = $1`, claims.SessionID); err != nil {
+		userIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `DELETE FROM sessions WHERE id = $1 RETURNING user_id`, sessionID)
+		if err != nil {
 			return fmt.Errorf("revoke session: %w", err)
 		}
-		s.Live.PublishAfterCommit(tx, live.Event{Topic: api.LiveTopicProfile, UserIDs: []uuid.UUID{claims.UserID}})
+		s.Live.PublishAfterCommit(tx, live.Event{Topic: api.LiveTopicProfile, UserIDs: userIDs})
 		return nil
 	})
 }
