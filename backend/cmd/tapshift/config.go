@@ -32,14 +32,16 @@ type serveConfig struct {
 // loadConfig reads a T from the environment. Its errors name variables and never their values.
 func loadConfig[T any]() (T, error) {
 	config, err := env.ParseAs[T]()
+	// A ParseError names the Go field and quotes the value.
+	if parseError, isParseError := errors.AsType[env.ParseError](err); isParseError {
+		name := findVariableName(reflect.TypeFor[T](), parseError.Name)
+		return config, fmt.Errorf("environment variable %s must be a valid %s", name, parseError.Type)
+	}
 	if err != nil {
 		return config, err
 	}
 	configValidator := validator.New()
-	configValidator.RegisterTagNameFunc(func(field reflect.StructField) string {
-		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
-		return name
-	})
+	configValidator.RegisterTagNameFunc(getVariableName)
 	fieldErrors, _ := errors.AsType[validator.ValidationErrors](configValidator.Struct(config))
 	var problems []error
 	for _, fieldError := range fieldErrors {
@@ -47,4 +49,24 @@ func loadConfig[T any]() (T, error) {
 		problems = append(problems, fmt.Errorf("environment variable %s must satisfy %q", fieldError.Field(), rule))
 	}
 	return config, errors.Join(problems...)
+}
+
+func getVariableName(field reflect.StructField) string {
+	name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+	return name
+}
+
+// findVariableName returns the variable of the field named fieldName in structType or its nested structs.
+func findVariableName(structType reflect.Type, fieldName string) string {
+	for field := range structType.Fields() {
+		if field.Name == fieldName {
+			return getVariableName(field)
+		}
+		if field.Type.Kind() == reflect.Struct {
+			if name := findVariableName(field.Type, fieldName); name != "" {
+				return name
+			}
+		}
+	}
+	return ""
 }
