@@ -11,6 +11,7 @@ import (
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/i18n"
+	"tapshift/backend/internal/money"
 	"tapshift/backend/internal/pay"
 )
 
@@ -101,7 +102,7 @@ func (f csvFormatter) encodeRecords(records [][]string) (string, error) {
 	var content strings.Builder
 	content.WriteString(byteOrderMark)
 	writer := csv.NewWriter(&content)
-	writer.Comma, _ = f.getDelimiters()
+	writer.Comma = f.getFieldSeparator()
 	writer.UseCRLF = true
 	if err := writer.WriteAll(records); err != nil {
 		return "", fmt.Errorf("encode CSV: %w", err)
@@ -109,12 +110,12 @@ func (f csvFormatter) encodeRecords(records [][]string) (string, error) {
 	return content.String(), nil
 }
 
-// getDelimiters returns Excel's defaults. Every supported language but English uses a decimal comma.
-func (f csvFormatter) getDelimiters() (fieldSeparator, decimalMark rune) {
-	if f.localizer.Locale == "en" {
-		return ',', '.'
+// getFieldSeparator returns Excel's default: a semicolon wherever the comma is the decimal mark.
+func (f csvFormatter) getFieldSeparator() rune {
+	if strings.Contains(f.formatHundredths(0), ",") {
+		return ';'
 	}
-	return ';', ','
+	return ','
 }
 
 // formatHours returns decimal hours, rounded half up to two digits.
@@ -122,10 +123,8 @@ func (f csvFormatter) formatHours(minutes int) string {
 	return f.formatHundredths((int64(minutes)*100 + 30) / 60)
 }
 
-// formatHundredths returns a non-negative value with two decimals and without digit grouping.
 func (f csvFormatter) formatHundredths(hundredths int64) string {
-	_, decimalMark := f.getDelimiters()
-	return fmt.Sprintf("%d%c%02d", hundredths/100, decimalMark, hundredths%100)
+	return money.FormatDecimal(hundredths, f.localizer.Locale)
 }
 
 // escapeText puts an apostrophe before text that a spreadsheet would evaluate as a formula.
