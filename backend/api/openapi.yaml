@@ -407,6 +407,185 @@ paths:
                 $ref: "#/components/schemas/DayOff"
         default:
           $ref: "#/components/responses/Error"
+  /finance:
+    get:
+      operationId: listFinanceDays
+      summary: Lists a venue's days in a range of at most 366 days, including those not entered
+      parameters:
+        - $ref: "#/components/parameters/VenueId"
+        - $ref: "#/components/parameters/From"
+        - $ref: "#/components/parameters/To"
+      responses:
+        "200":
+          description: One item per date through today, newest first
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FinanceDayList"
+        default:
+          $ref: "#/components/responses/Error"
+  /finance/comparison:
+    get:
+      operationId: compareVenueFinances
+      summary: Totals each venue over a range of at most 366 days; owners only
+      parameters:
+        - $ref: "#/components/parameters/From"
+        - $ref: "#/components/parameters/To"
+      responses:
+        "200":
+          description: The venues by descending profit
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FinanceComparison"
+        default:
+          $ref: "#/components/responses/Error"
+  /finance/{id}:
+    get:
+      operationId: getFinanceDay
+      summary: Returns one day of a venue
+      parameters:
+        - $ref: "#/components/parameters/FinanceDayId"
+      responses:
+        "200":
+          description: The day
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FinanceDay"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: saveFinanceDay
+      summary: Replaces a day's revenue and expenses
+      description: A stale version gets 409 stale_version, with the current FinanceDay in details.
+      parameters:
+        - $ref: "#/components/parameters/FinanceDayId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SaveFinanceDayRequest"
+      responses:
+        "200":
+          description: The saved day
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FinanceDay"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports:
+    get:
+      operationId: listIssueReports
+      summary: Lists the reports of the caller's managed venues
+      parameters:
+        - $ref: "#/components/parameters/VenueFilter"
+        - name: isResolved
+          in: query
+          description: Omit for every status.
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The reports, newest first
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssueReportList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createIssueReport
+      summary: Submits a report with its photos and notifies the venue's managers
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/CreateIssueReportRequest"
+      responses:
+        "201":
+          description: The report; for a repeated clientId, the one created before
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssueReport"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/reports:
+    get:
+      operationId: listOwnIssueReports
+      summary: Lists the caller's reports
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The reports, newest first
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssueReportList"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/{id}:
+    get:
+      operationId: getIssueReport
+      summary: Returns a report to its author or a manager of its venue
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The report
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssueReport"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateIssueReport
+      summary: Changes a report's status or note and notifies its author
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateIssueReportRequest"
+      responses:
+        "200":
+          description: The updated report
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssueReport"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/{id}/photos/{index}:
+    get:
+      operationId: getIssueReportPhoto
+      summary: Returns a photo to those who may read its report
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: index
+          in: path
+          required: true
+          schema:
+            type: integer
+      responses:
+        "200":
+          description: The photo
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
   /live-board:
     get:
       operationId: getLiveBoard
@@ -1054,6 +1233,13 @@ components:
       description: The previous page's nextCursor.
       schema:
         type: string
+    FinanceDayId:
+      name: id
+      in: path
+      required: true
+      description: The venue's id and the date, joined by an underscore.
+      schema:
+        type: string
   responses:
     Error:
       description: A refusal or failure
@@ -1567,6 +1753,262 @@ components:
           x-go-type-skip-optional-pointer: true
           x-oapi-codegen-extra-tags:
             validate: max=2000
+    Expense:
+      type: object
+      required:
+        - category
+        - amountCents
+      properties:
+        category:
+          type: string
+          description: The key of one of the app's preset categories, such as drinks, or free text.
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=120
+        amountCents:
+          $ref: "#/components/schemas/Cents"
+        note:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=2000
+    SaveFinanceDayRequest:
+      type: object
+      required:
+        - revenueCents
+        - expenses
+        - version
+      properties:
+        revenueCents:
+          $ref: "#/components/schemas/Cents"
+        expenses:
+          type: array
+          items:
+            $ref: "#/components/schemas/Expense"
+          x-oapi-codegen-extra-tags:
+            validate: max=100,dive
+        version:
+          type: integer
+          description: The version that was read; 0 creates the day.
+    FinanceDay:
+      type: object
+      required:
+        - id
+        - venueId
+        - date
+        - isEntered
+        - version
+        - revenueCents
+        - expenses
+        - expensesCents
+        - profitCents
+        - laborCostCents
+      properties:
+        id:
+          type: string
+        venueId:
+          $ref: "#/components/schemas/Id"
+        date:
+          $ref: "#/components/schemas/Date"
+        isEntered:
+          type: boolean
+          description: False until the day is saved, which differs from zero revenue.
+        version:
+          type: integer
+        revenueCents:
+          $ref: "#/components/schemas/Cents"
+        expenses:
+          type: array
+          items:
+            $ref: "#/components/schemas/Expense"
+        expensesCents:
+          $ref: "#/components/schemas/Cents"
+        profitCents:
+          $ref: "#/components/schemas/Cents"
+        laborCostCents:
+          $ref: "#/components/schemas/Cents"
+        updatedBy:
+          $ref: "#/components/schemas/Id"
+        updatedByName:
+          type: string
+        updatedAt:
+          $ref: "#/components/schemas/Instant"
+    FinanceTotals:
+      type: object
+      description: Sums over the entered days only, so that labor cost and revenue cover the same days.
+      required:
+        - enteredDayCount
+        - missingDayCount
+        - revenueCents
+        - expensesCents
+        - profitCents
+        - laborCostCents
+      properties:
+        enteredDayCount:
+          type: integer
+        missingDayCount:
+          type: integer
+          description: Days before today that are not entered.
+        revenueCents:
+          $ref: "#/components/schemas/Cents"
+        expensesCents:
+          $ref: "#/components/schemas/Cents"
+        profitCents:
+          $ref: "#/components/schemas/Cents"
+        laborCostCents:
+          $ref: "#/components/schemas/Cents"
+    FinanceDayList:
+      type: object
+      required:
+        - items
+        - totals
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/FinanceDay"
+        totals:
+          $ref: "#/components/schemas/FinanceTotals"
+    VenueFinance:
+      type: object
+      required:
+        - venueId
+        - venueName
+        - totals
+      properties:
+        venueId:
+          $ref: "#/components/schemas/Id"
+        venueName:
+          type: string
+        totals:
+          $ref: "#/components/schemas/FinanceTotals"
+    FinanceComparison:
+      type: object
+      required:
+        - items
+        - totals
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/VenueFinance"
+        totals:
+          $ref: "#/components/schemas/FinanceTotals"
+    IssueReportType:
+      type: string
+      enum:
+        - lowStock
+        - damage
+    IssueReportStatus:
+      type: string
+      enum:
+        - open
+        - inProgress
+        - resolved
+    CreateIssueReportRequest:
+      type: object
+      required:
+        - venueId
+        - type
+        - title
+      properties:
+        clientId:
+          $ref: "#/components/schemas/Id"
+        venueId:
+          $ref: "#/components/schemas/Id"
+        type:
+          $ref: "#/components/schemas/IssueReportType"
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=120
+        description:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=2000
+        photos:
+          type: array
+          description: At most 4 JPEG files of at most 5 MiB each.
+          items:
+            type: string
+            format: binary
+    UpdateIssueReportRequest:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          $ref: "#/components/schemas/IssueReportStatus"
+        resolutionNote:
+          type: string
+          description: Omit to keep the current note.
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=2000
+    IssueReport:
+      type: object
+      required:
+        - id
+        - venueId
+        - venueName
+        - userId
+        - userName
+        - type
+        - title
+        - description
+        - photoPaths
+        - status
+        - resolutionNote
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        clientId:
+          $ref: "#/components/schemas/Id"
+        venueId:
+          $ref: "#/components/schemas/Id"
+        venueName:
+          type: string
+        userId:
+          $ref: "#/components/schemas/Id"
+        userName:
+          type: string
+        type:
+          $ref: "#/components/schemas/IssueReportType"
+        title:
+          type: string
+        description:
+          type: string
+        photoPaths:
+          type: array
+          description: Paths in this API.
+          items:
+            type: string
+        status:
+          $ref: "#/components/schemas/IssueReportStatus"
+        resolutionNote:
+          type: string
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+        updatedByName:
+          type: string
+          description: The manager who last changed the status or note.
+        updatedAt:
+          $ref: "#/components/schemas/Instant"
+    IssueReportList:
+      type: object
+      required:
+        - items
+        - unresolvedCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/IssueReport"
+        nextCursor:
+          type: string
+        unresolvedCount:
+          type: integer
+          description: Open and in-progress reports on all pages.
     LiveAuthentication:
       type: object
       description: The first and only message from a client of the WebSocket at /live.

@@ -22,11 +22,13 @@ import (
 	"tapshift/backend/internal/auth"
 	"tapshift/backend/internal/mail"
 	"tapshift/backend/internal/services"
+	"tapshift/backend/internal/storage"
 )
 
 const (
 	defaultDatabaseURL   = "postgres://localhost:5432/tapshift_dev"
 	defaultListenAddress = ":8080"
+	photoDirectory       = "data/dev-photos"
 	tokenSecret          = "tapshift-development-token-secret"
 )
 
@@ -54,6 +56,13 @@ func runServer(ctx context.Context, shouldReset bool, accountsPath string) error
 	if err != nil {
 		return err
 	}
+	photoStore, err := storage.NewDiskStore(photoDirectory)
+	if err != nil {
+		return err
+	}
+	if err := demo.StorePhotos(ctx, photoStore); err != nil {
+		return fmt.Errorf("store the sample photos: %w", err)
+	}
 	db, err := openDatabase(ctx, cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL), shouldReset)
 	if err != nil {
 		return err
@@ -64,6 +73,7 @@ func runServer(ctx context.Context, shouldReset bool, accountsPath string) error
 		Options: services.Options{
 			Auth:       auth.Config{TokenSecret: tokenSecret, PublicURL: "http://localhost:" + port, PasswordHashCost: bcrypt.MinCost},
 			MailSender: consoleMailSender{},
+			PhotoStore: photoStore,
 		},
 		Now: time.Now,
 		// A line per request would scroll Expo's QR code out of the shared terminal.

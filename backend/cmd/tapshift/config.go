@@ -10,6 +10,7 @@ import (
 	"github.com/go-playground/validator/v10"
 
 	"tapshift/backend/internal/mail"
+	"tapshift/backend/internal/storage"
 )
 
 type databaseConfig struct {
@@ -27,6 +28,7 @@ type serveConfig struct {
 	ListenAddress string `env:"LISTEN_ADDR" envDefault:":8080"`
 	TokenSecret   string `env:"TOKEN_SECRET,notEmpty" validate:"min=32"`
 	SMTP          mail.SMTPConfig
+	Photos        storage.Config
 }
 
 // loadConfig reads a T from the environment. Its errors name variables and never their values.

@@ -11,6 +11,7 @@ import (
 	"tapshift/backend/internal/mail"
 	"tapshift/backend/internal/postgres"
 	"tapshift/backend/internal/services"
+	"tapshift/backend/internal/storage"
 )
 
 func runServe(ctx context.Context, args []string) error {
@@ -18,6 +19,10 @@ func runServe(ctx context.Context, args []string) error {
 		return err
 	}
 	config, err := loadConfig[serveConfig]()
+	if err != nil {
+		return err
+	}
+	photoStore, err := storage.NewStore(config.Photos)
 	if err != nil {
 		return err
 	}
@@ -30,6 +35,7 @@ func runServe(ctx context.Context, args []string) error {
 		Options: services.Options{
 			Auth:       auth.Config{TokenSecret: config.TokenSecret, PublicURL: config.Link.PublicURL},
 			MailSender: mail.SMTPSender{Config: config.SMTP},
+			PhotoStore: photoStore,
 		},
 		Now:    time.Now,
 		Logger: slog.Default(),

@@ -12,6 +12,7 @@ import (
 	"tapshift/backend/internal/payroll"
 	"tapshift/backend/internal/platform"
 	"tapshift/backend/internal/schedule"
+	"tapshift/backend/internal/storage"
 	"tapshift/backend/internal/timeclock"
 )
 
@@ -19,6 +20,7 @@ import (
 type Options struct {
 	Auth       auth.Config
 	MailSender mail.Sender
+	PhotoStore storage.Store
 }
 
 // Services holds one service per feature.
@@ -52,6 +54,6 @@ func New(dependencies platform.Dependencies, options Options) (*Services, error)
 		Payroll:       payroll.NewService(dependencies),
 		Overview:      overview.NewService(dependencies),
 		Finance:       finance.NewService(dependencies),
-		IssueReports:  issuereport.NewService(dependencies, notifications),
+		IssueReports:  issuereport.NewService(dependencies, notifications, options.PhotoStore),
 	}, nil
 }

@@ -17,6 +17,7 @@ import (
 	"tapshift/backend/internal/mail"
 	"tapshift/backend/internal/postgres"
 	"tapshift/backend/internal/services"
+	"tapshift/backend/internal/storage"
 )
 
 // WaitTimeout bounds how long a test waits for background work.
@@ -44,10 +45,14 @@ func NewServer(t testing.TB, configure ...func(*application.Options)) *Server {
 	require.NoError(t, err)
 	t.Cleanup(server.DB.Close)
 
+	photoStore, err := storage.NewDiskStore(t.TempDir())
+	require.NoError(t, err)
+
 	options := application.Options{
 		Options: services.Options{
 			Auth:       auth.Config{TokenSecret: t.Name(), PublicURL: "https://tapshift.example", PasswordHashCost: bcrypt.MinCost},
 			MailSender: server.mailbox,
+			PhotoStore: photoStore,
 		},
 		Now:    server.Now,
 		Logger: slog.New(slog.DiscardHandler),
