@@ -4,7 +4,11 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
+
+	"tapshift/backend/api"
 	"tapshift/backend/internal/calendar"
+	"tapshift/backend/internal/notification"
 )
 
 type dayOff struct {
@@ -32,19 +36,35 @@ var dayOffs = []dayOff{
 	{chloe, -12, 2, "sick", "approved", "", "Get well soon.", 19 * day},
 }
 
+var decisionKindsByStatus = map[string]string{"approved": "dayOffApproved", "rejected": "dayOffRejected"}
+
 func (d *dataset) addDayOffs() {
 	for _, request := range dayOffs {
+		id, manager, createdAt := uuid.New(), getManager(request.member.venues[0]), d.now.Add(-request.age)
 		from, to := d.getDayOffRange(request)
-		createdAt := d.now.Add(-request.age)
-		var decidedBy, decidedAt any
-		if request.status != "pending" {
-			decidedBy, decidedAt = d.userIDs[getManager(request.member.venues[0])], createdAt.Add(2*time.Hour)
-		}
 		d.batch.Queue(`
-			INSERT INTO day_off_requests (org_id, user_id, from_date, to_date, type, status, reason, comment, decided_by, decided_at, created_at)
-			VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
-			d.orgID, d.userIDs[request.member], from, to, request.kind, request.status, request.reason, request.comment,
-			decidedBy, decidedAt, createdAt)
+			INSERT INTO day_off_requests (id, org_id, user_id, from_date, to_date, type, reason, created_at)
+			VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
+			id, d.orgID, d.userIDs[request.member], from, to, request.kind, request.reason, createdAt)
+		d.addNotification(manager, createdAt, d.buildDayOffMessage("dayOffRequested", id, request))
+		if kind, isDecided := decisionKindsByStatus[request.status]; isDecided {
+			decidedAt := createdAt.Add(2 * time.Hour)
+			d.batch.Queue(`UPDATE day_off_requests SET status = $2, comment = $3, decided_by = $4, decided_at = $5 WHERE id = $1`,
+				id, request.status, request.comment, d.userIDs[manager], decidedAt)
+			d.addNotification(request.member, decidedAt, d.buildDayOffMessage(kind, id, request))
+		}
+	}
+}
+
+func (d *dataset) buildDayOffMessage(kind string, id uuid.UUID, request dayOff) notification.Message {
+	from, to := d.getDayOffRange(request)
+	return notification.Message{
+		Kind: kind, RefType: api.NotificationRefTypeDayOff, RefID: id.String(),
+		Params: notification.Params{
+			Texts: map[string]string{"Name": request.member.name, "Comment": request.comment},
+			Dates: map[string]calendar.Date{"From": from, "To": to},
+			Count: &request.dayCount,
+		},
 	}
 }
 

@@ -8,6 +8,7 @@ import (
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/calendar"
+	"tapshift/backend/internal/notification"
 )
 
 type entry struct {
@@ -71,10 +72,17 @@ func (d *dataset) addEntry(item *entry) {
 }
 
 func (d *dataset) addCorrectionRequest(item *entry) {
+	id, workDate, createdAt := uuid.New(), calendar.DateOf(item.clockInAt, d.location), item.clockOutAt.Add(time.Hour)
 	d.batch.Queue(`
-		INSERT INTO correction_requests (org_id, venue_id, user_id, entry_id, work_date, clock_in_at, clock_out_at, reason, created_at)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
-		d.orgID, d.venueIDs[item.shift.site], d.userIDs[item.shift.member], item.id, calendar.DateOf(item.clockInAt, d.location),
-		item.clockInAt, item.shift.endAt.Add(45*time.Minute), "I clocked out, then stayed to help count the till.",
-		item.clockOutAt.Add(time.Hour))
+		INSERT INTO correction_requests (id, org_id, venue_id, user_id, entry_id, work_date, clock_in_at, clock_out_at, reason, created_at)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+		id, d.orgID, d.venueIDs[item.shift.site], d.userIDs[item.shift.member], item.id, workDate,
+		item.clockInAt, item.shift.endAt.Add(45*time.Minute), "I clocked out, then stayed to help count the till.", createdAt)
+	d.addNotification(getManager(item.shift.site), createdAt, notification.Message{
+		Kind: "correctionRequested", RefType: api.NotificationRefTypeCorrectionRequest, RefID: id.String(),
+		Params: notification.Params{
+			Texts: map[string]string{"Name": item.shift.member.name},
+			Dates: map[string]calendar.Date{"Date": workDate},
+		},
+	})
 }

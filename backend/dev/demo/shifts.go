@@ -8,6 +8,7 @@ import (
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/calendar"
+	"tapshift/backend/internal/notification"
 )
 
 const (
@@ -75,7 +76,26 @@ func (d *dataset) addShifts() []shift {
 			item.id, d.orgID, d.venueIDs[item.site], d.userIDs[item.member], d.positionIDs[item.position], item.templateID,
 			calendar.DateOf(item.startAt, d.location), item.startAt, item.endAt, item.status, item.note, d.userIDs[getManager(item.site)])
 	}
+	d.addPublishNotification(ana, cornerCafe, shifts)
 	return shifts
+}
+
+// addPublishNotification tells the member about next week's shifts at site.
+func (d *dataset) addPublishNotification(member *person, site *venue, shifts []shift) {
+	monday, shiftCount := d.getWeekStart(1), 0
+	for _, item := range shifts {
+		if item.member == member && item.site == site && !calendar.DateOf(item.startAt, d.location).Before(monday) {
+			shiftCount++
+		}
+	}
+	d.addNotification(member, d.now.Add(-3*time.Hour), notification.Message{
+		Kind: "schedulePublished", RefType: api.NotificationRefTypeScheduleWeek, RefID: monday.String(),
+		Params: notification.Params{
+			Texts: map[string]string{"Venue": site.name},
+			Dates: map[string]calendar.Date{"Week": monday},
+			Count: &shiftCount,
+		},
+	})
 }
 
 // buildRunningShifts fills the live board at any hour: Ana's shift has just started and Eva is late.
