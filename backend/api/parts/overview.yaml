@@ -48,10 +48,11 @@ components:
         draftCount: { type: integer }
     PendingActions:
       type: object
-      required: [dayOffs, reports, flaggedEntries, corrections, unpublishedWeeks]
+      required: [dayOffs, reports, flaggedEntries, corrections, shiftTransferCount, unpublishedWeeks]
       properties:
         dayOffs: { $ref: '#/components/schemas/PendingDayOffs' }
         reports: { $ref: '#/components/schemas/PendingReports' }
         flaggedEntries: { $ref: '#/components/schemas/PendingFlaggedEntries' }
         corrections: { $ref: '#/components/schemas/PendingCorrections' }
+        shiftTransferCount: { type: integer, description: Claims that wait for approval. }
         unpublishedWeeks: { type: array, items: { $ref: '#/components/schemas/UnpublishedWeek' } }

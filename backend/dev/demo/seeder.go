@@ -100,6 +100,7 @@ func (s Seeder) createOrganization(ctx context.Context, emailSuffix string, incl
 	if includeActivity {
 		data.addDayOffs()
 		data.addEntries(data.addShifts())
+		data.addShiftTransfers()
 		data.addFinanceDays()
 		data.addReports()
 	}

@@ -47,6 +47,9 @@ func (s *Service) GetPendingActions(ctx context.Context, actor access.Actor, ven
 	if actions.Corrections, err = s.summarizeCorrections(ctx, actor, venueIDs); err != nil {
 		return api.PendingActions{}, fmt.Errorf("summarize correction requests: %w", err)
 	}
+	if actions.ShiftTransferCount, err = s.countShiftTransfers(ctx, actor, venueIDs); err != nil {
+		return api.PendingActions{}, fmt.Errorf("count shift transfers: %w", err)
+	}
 	if actions.UnpublishedWeeks, err = s.listUnpublishedWeeks(ctx, actor, venueIDs); err != nil {
 		return api.PendingActions{}, fmt.Errorf("list unpublished weeks: %w", err)
 	}
@@ -86,6 +89,17 @@ func (s *Service) summarizeCorrections(ctx context.Context, actor access.Actor, 
 			AND ($3 OR (request.user_id <> $4
 				AND least(request.work_date, entry.work_date) > coalesce(organizations.payroll_locked_through, '-infinity')))`,
 		actor.OrgID, venueIDs, actor.IsOwner(), actor.UserID)
+}
+
+// countShiftTransfers leaves out transfers that expired because their shift changed or started.
+func (s *Service) countShiftTransfers(ctx context.Context, actor access.Actor, venueIDs []uuid.UUID) (count int, err error) {
+	err = s.DB.QueryRow(ctx, `
+		SELECT count(*) FROM shift_transfers transfer
+		JOIN shifts ON shifts.id = transfer.shift_id AND shifts.version = transfer.shift_version AND shifts.start_at > $5
+		WHERE transfer.org_id = $1 AND shifts.venue_id = ANY($2) AND transfer.status = 'pending'
+			AND ($3 OR (transfer.to_user_id <> $4 AND transfer.from_user_id IS DISTINCT FROM $4))`,
+		actor.OrgID, venueIDs, actor.IsOwner(), actor.UserID, s.Now()).Scan(&count)
+	return count, err
 }
 
 func (s *Service) listUnpublishedWeeks(ctx context.Context, actor access.Actor, venueIDs []uuid.UUID) ([]api.UnpublishedWeek, error) {

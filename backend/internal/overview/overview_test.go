@@ -92,3 +92,16 @@ func TestGetPendingActions_NextWeekPublished_ListsNoWeek(t *testing.T) {
 
 	assert.Empty(t, getPendingActions(fixture.Manager).UnpublishedWeeks)
 }
+
+func TestGetPendingActions_ShiftTransfers_CountsThoseTheManagerDecides(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	insertClaim := func(claimant *testkit.User, date string) {
+		fixture.InsertShiftTransfer(fixture.InsertUnassignedShift(api.ShiftStatusPublished, date+" 10:00", date+" 18:00"), claimant)
+	}
+	insertClaim(fixture.Staff, "2026-10-16")
+	insertClaim(fixture.Staff, "2026-10-13")
+	insertClaim(fixture.Manager, "2026-10-16")
+
+	assert.Equal(t, 1, getPendingActions(fixture.Manager).ShiftTransferCount)
+}

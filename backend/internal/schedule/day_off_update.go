@@ -38,7 +38,7 @@ func (s *Service) UpdateDayOff(ctx context.Context, actor access.Actor, id uuid.
 		if err != nil {
 			return err
 		}
-		if dayOff.Status == request.Status && dayOff.DecidedBy != nil && *dayOff.DecidedBy == actor.UserID {
+		if dayOff.Status == request.Status && isSameUser(dayOff.DecidedBy, actor.UserID) {
 			return nil
 		}
 		action, err := resolveDayOffAction(actor, dayOff, request.Status)

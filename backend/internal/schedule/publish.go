@@ -45,6 +45,9 @@ func (s *Service) PublishWeek(ctx context.Context, actor access.Actor, request a
 		if err := s.notifyWeekPublished(ctx, tx, actor, request.Week, published); err != nil {
 			return err
 		}
+		if err := s.notifyUnassignedShifts(ctx, tx, actor, drafts, recipientIDs); err != nil {
+			return err
+		}
 		return s.announceScheduleChange(ctx, tx, request.VenueID, published...)
 	})
 	return result, err

@@ -117,11 +117,8 @@ func (s *Service) lockShift(ctx context.Context, tx *postgres.Tx, actor access.A
 	if newUserID != nil {
 		userIDs = append(userIDs, *newUserID)
 	}
-	if err := organization.LockUsers(ctx, tx, actor.OrgID, userIDs...); err != nil {
+	if err := lockUsersAndShift(ctx, tx, actor.OrgID, shiftID, userIDs...); err != nil {
 		return api.Shift{}, err
-	}
-	if _, err := tx.Exec(ctx, `SELECT FROM shifts WHERE id = $1 FOR NO KEY UPDATE`, shiftID); err != nil {
-		return api.Shift{}, fmt.Errorf("lock shift: %w", err)
 	}
 	shift, err := loadShift(ctx, tx, actor.OrgID, shiftID)
 	if err != nil {
@@ -135,6 +132,17 @@ func (s *Service) lockShift(ctx context.Context, tx *postgres.Tx, actor access.A
 		return api.Shift{}, err
 	}
 	return api.Shift{}, apperror.ErrStaleVersion.WithDetails(shift)
+}
+
+// lockUsersAndShift locks the users first, as every write does. The shift's lock also guards its transfers.
+func lockUsersAndShift(ctx context.Context, tx *postgres.Tx, orgID, shiftID uuid.UUID, userIDs ...uuid.UUID) error {
+	if err := organization.LockUsers(ctx, tx, orgID, userIDs...); err != nil {
+		return err
+	}
+	if _, err := tx.Exec(ctx, `SELECT FROM shifts WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE`, orgID, shiftID); err != nil {
+		return fmt.Errorf("lock shift: %w", err)
+	}
+	return nil
 }
 
 // applyUpdate returns shift with the validated fields of request. Its name fields are not updated.
@@ -191,9 +199,28 @@ func requireNoConflicts(ctx context.Context, tx *postgres.Tx, orgID uuid.UUID, s
 	}
 }
 
-// saveShift stores after and returns it annotated. If before was published, it audits the change and
-// notifies those affected.
+// saveShift stores a manager's change and returns after annotated. If before was published, it notifies those affected.
 func (s *Service) saveShift(ctx context.Context, tx *postgres.Tx, actor access.Actor, before, after api.Shift) (api.Shift, error) {
+	wasPublished := before.Status == api.ShiftStatusPublished
+	if wasPublished {
+		if err := s.notifyClaimableChange(ctx, tx, actor, before, after); err != nil {
+			return api.Shift{}, err
+		}
+	}
+	after, err := s.storeShift(ctx, tx, actor, before, after)
+	if err != nil {
+		return api.Shift{}, err
+	}
+	if wasPublished {
+		if err := s.notifyShiftChange(ctx, tx, actor, before, after); err != nil {
+			return api.Shift{}, err
+		}
+	}
+	return s.annotateShift(ctx, tx, actor.OrgID, after)
+}
+
+// storeShift writes after under a new version and returns it as stored. If before was published, it audits the change.
+func (s *Service) storeShift(ctx context.Context, tx *postgres.Tx, actor access.Actor, before, after api.Shift) (api.Shift, error) {
 	_, err := tx.Exec(ctx, `
 		UPDATE shifts SET user_id = $3, position_id = $4, template_id = $5, date = $6, start_at = $7, end_at = $8,
 			note = $9, status = $10, version = version + 1
@@ -209,14 +236,8 @@ func (s *Service) saveShift(ctx context.Context, tx *postgres.Tx, actor access.A
 		if err := s.auditShiftChange(ctx, tx, actor, before, after); err != nil {
 			return api.Shift{}, err
 		}
-		if err := s.notifyShiftChange(ctx, tx, actor, before, after); err != nil {
-			return api.Shift{}, err
-		}
 	}
-	if err := s.announceScheduleChange(ctx, tx, after.VenueID, before, after); err != nil {
-		return api.Shift{}, err
-	}
-	return s.annotateShift(ctx, tx, actor.OrgID, after)
+	return after, s.announceScheduleChange(ctx, tx, after.VenueID, before, after)
 }
 
 func (s *Service) auditShiftChange(ctx context.Context, tx *postgres.Tx, actor access.Actor, before, after api.Shift) error {
