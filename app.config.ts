@@ -1,0 +1,60 @@
+import type { ExpoConfig } from 'expo/config';
+
+import tokens from './app/theme/tokens.json';
+
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Tapshift',
+  slug: 'tapshift',
+  scheme: 'tapshift',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'app.tapshift', config: { usesNonExemptEncryption: false } },
+  android: {
+    package: 'app.tapshift',
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: tokens.light.action },
+  },
+  extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
+  plugins: [
+    'expo-font',
+    'expo-image',
+    'expo-localization',
+    'expo-notifications',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 112,
+        backgroundColor: tokens.light.signInStart,
+        dark: { backgroundColor: tokens.dark.signInStart },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Tapshift reads your location once when you clock in or out, to confirm that you are at the venue.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Tapshift uses the camera to add photos to your reports.',
+        photosPermission: 'Tapshift lets you choose photos to add to your reports.',
+        microphonePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;
