@@ -1,0 +1,40 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { isRefusal } from './errors';
+import type { Schemas } from './types';
+
+type Topic = Schemas['LiveTopic'];
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** Every key starts with the live topic that invalidates it. */
+    queryKey: readonly [Topic, ...unknown[]];
+  }
+}
+
+const READ_RETRY_COUNT = 2;
+const FAILED_READ_INTERVAL_MS = 20_000;
+
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // A request is always attempted, because its outcome is the only reliable sign of connectivity.
+        networkMode: 'always',
+        refetchOnReconnect: 'always',
+        staleTime: 10_000,
+        // The persister bounds what is kept across restarts.
+        gcTime: Infinity,
+        retry: (failureCount, error) => !isRefusal(error) && failureCount < READ_RETRY_COUNT,
+        retryDelay: (failureCount) => 500 * 2 ** failureCount,
+        refetchInterval: ({ state }) =>
+          state.error && !isRefusal(state.error) ? FAILED_READ_INTERVAL_MS : false,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export async function invalidateTopics(queryClient: QueryClient, topics: readonly Topic[]) {
+  await Promise.all(topics.map((topic) => queryClient.invalidateQueries({ queryKey: [topic] })));
+}

@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+import type { Services } from '../services/types';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices() {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices requires ServicesContext');
+  return services;
+}
