@@ -1,0 +1,12 @@
+import { Image } from 'react-native';
+
+export function Logo({ size }: { size: number }) {
+  return (
+    <Image
+      aria-hidden
+      alt=""
+      source={require('../../assets/logo.png')}
+      style={{ width: size, height: size }}
+    />
+  );
+}

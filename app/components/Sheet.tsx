@@ -1,0 +1,121 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '../i18n/useTranslation';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props extends PropsWithChildren {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet. */
+  onClose: () => void;
+  title?: string;
+}
+
+/**
+ * A bottom sheet as tall as its content. The content renders at the navigation root: it can use the
+ * app-wide hooks and `useNavigation`, but not `useRoute` or a context provided by the screen.
+ */
+export function Sheet({ isOpen, onClose, title, children }: Props) {
+  const t = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheetModal>(null);
+  const isPresented = useRef(false);
+
+  useEffect(() => {
+    if (isOpen === isPresented.current) return;
+    isPresented.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) sheet.current?.present();
+    else sheet.current?.dismiss();
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheet.current?.dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  function handleDismiss() {
+    if (!isPresented.current) return;
+    isPresented.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      // The default groups the whole sheet into one element for VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + 24}
+      keyboardBlurBehavior="restore"
+      // Otherwise dragging a calendar or a time wheel would move the sheet.
+      enableContentPanningGesture={false}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="gap-3 px-4"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
+          {title ? (
+            <View className="flex-row items-center gap-2">
+              <Text role="heading" variant="title" className="flex-1">
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                color="muted"
+                label={t('common.close')}
+                onPress={onClose}
+                className="-mr-2"
+              />
+            </View>
+          ) : null}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const t = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.back')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View className="rounded-t-3xl bg-surface" style={style} />;
+}
+
+function SheetHandle() {
+  return <View className="mb-3 mt-2.5 h-1 w-10 self-center rounded-full bg-border" />;
+}

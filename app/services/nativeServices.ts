@@ -1,0 +1,14 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+
+import { NativeTimePicker } from './NativeTimePicker';
+import { nativeSecureStorage } from './secureStorage';
+import type { Services } from './types';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    secureStorage: nativeSecureStorage,
+    TimePicker: NativeTimePicker,
+    SheetTextInput: BottomSheetTextInput,
+  };
+}
