@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { FormTextField } from '../../../components/TextField';
+import { useAccount } from '../../../hooks/useAccount';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { useSession } from '../../../store/session';
+import { createEmailRule } from '../../../utils/formRules';
+import { AuthLayout } from '../components/AuthLayout';
+import { emailInputProps } from '../components/emailInputProps';
+
+export function SignInScreen() {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const { signIn } = useAccount();
+  const signOutReason = useSession((session) => session.endedSession?.reason);
+  const schema = z.object({
+    email: createEmailRule(t),
+    password: z.string().min(1, t('common.validation.required')),
+  });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { email: '', password: '' } });
+  const { submit, isSubmitting, errorMessage } = useSubmit(form, signIn);
+  const signOutMessage =
+    signOutReason && signOutReason !== 'userRequest' ? t(`account.signIn.${signOutReason}`) : undefined;
+
+  return (
+    <AuthLayout
+      title={t('account.appName')}
+      titleVariant="display"
+      message={t('account.signIn.tagline')}
+      footnote={t('account.signIn.footnote')}
+    >
+      <FormTextField control={form.control} name="email" label={t('account.email')} {...emailInputProps} />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('account.signIn.password')}
+        icon="lock-closed-outline"
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      <Banner message={errorMessage ?? signOutMessage} />
+      <Button label={t('account.signIn.submit')} isLoading={isSubmitting} onPress={submit} />
+      <Button
+        compact
+        variant="plain"
+        label={t('account.signIn.forgot')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+      />
+    </AuthLayout>
+  );
+}

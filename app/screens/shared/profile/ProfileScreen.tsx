@@ -1,0 +1,20 @@
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { ProfileSummary } from './components/ProfileSummary';
+import { SettingsSection } from './components/SettingsSection';
+import { SignOutButton } from './components/SignOutButton';
+
+export function ProfileScreen() {
+  const t = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={t('common.tab.profile')} />}>
+      <ScrollContent>
+        <ProfileSummary />
+        <SettingsSection />
+        <SignOutButton />
+      </ScrollContent>
+    </Screen>
+  );
+}
