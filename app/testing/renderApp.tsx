@@ -1,0 +1,41 @@
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { addNetworkStateListener } from 'expo-network';
+
+import type { FakeApi } from '../../dev/fake-api/FakeApi';
+import { createStandIns } from '../../dev/stand-ins';
+import { api } from '../api/client';
+import { setApiUrl } from '../api/transport';
+import { App } from '../App';
+import { navigationRef } from '../navigation/NavigationRoot';
+import type { MainParamList } from '../navigation/types';
+import type { Services } from '../services/types';
+import { restoreSession, saveTokens } from '../store/session';
+
+/** Starts the app on whatever the phone has stored. Call it again after `screen.unmount()` to simulate a restart. */
+export async function launchApp(fakeApi: FakeApi, overrides: Partial<Services> = {}) {
+  const services = { ...createStandIns(fakeApi.url), ...overrides };
+  render(<App services={services} />);
+  await waitFor(() => expect(screen.toJSON()).not.toBeNull());
+  return services;
+}
+
+/** Starts the app signed in as the fake API's user, and waits for the tabs. */
+export async function renderApp(fakeApi: FakeApi, overrides: Partial<Services> = {}) {
+  setApiUrl(fakeApi.url);
+  await restoreSession(createStandIns(fakeApi.url).secureStorage);
+  await saveTokens(await api.post('/auth/login', { body: { email: '', password: '' } }));
+  const services = await launchApp(fakeApi, overrides);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  return services;
+}
+
+export function navigateTo<Name extends keyof MainParamList>(name: Name, params?: MainParamList[Name]) {
+  return act(async () => navigationRef.navigate(name as never, params as never));
+}
+
+/** Cuts or restores the connection, and tells the app as the operating system would. */
+export function setConnected(fakeApi: FakeApi, isConnected: boolean) {
+  fakeApi.isReachable = isConnected;
+  const listener = jest.mocked(addNetworkStateListener).mock.lastCall?.[0];
+  return act(async () => listener?.({ isConnected }));
+}

@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { TextInput } from 'react-native';
+
+import type { Services } from '../../app/services/types';
+import { TypedTimePicker } from './TypedTimePicker';
+
+/** The services that the browser preview and the screen tests share. */
+export function createStandIns(apiUrl: string) {
+  return {
+    apiUrl,
+    secureStorage: AsyncStorage,
+    TimePicker: TypedTimePicker,
+    SheetTextInput: TextInput,
+  } satisfies Services;
+}
