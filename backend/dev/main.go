@@ -75,7 +75,8 @@ func runServer(ctx context.Context, shouldReset bool, accountsPath string) error
 			MailSender: consoleMailSender{},
 			PhotoStore: photoStore,
 		},
-		Now: time.Now,
+		Now:            time.Now,
+		AllowedOrigins: []string{"localhost:*", "127.0.0.1:*"},
 		// A line per request would scroll Expo's QR code out of the shared terminal.
 		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 	})

@@ -27,6 +27,25 @@ func TestListNotifications_SeveralNotifications_ReturnsNewestFirst(t *testing.T)
 	assert.Equal(t, fixture.Now(), items[0].CreatedAt)
 }
 
+func TestListNotifications_StoredParameters_AreRenderedWithTheirPluralForm(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+
+	notifyUsers(fixture, buildPublishMessage(3), fixture.Staff)
+
+	assert.Equal(t, "You have 3 new shifts at Harbor Bar in the week of 19 October 2026.", listNotifications(fixture.Staff)[0].Body)
+}
+
+func TestListNotifications_AcceptLanguage_SelectsTheLanguage(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	notifyUsers(fixture, buildPublishMessage(3), fixture.Staff)
+
+	response := fixture.Staff.Send(testkit.Request{Method: http.MethodGet, Path: "/notifications", Header: http.Header{"Accept-Language": {"de"}}})
+
+	assert.Contains(t, testkit.Decode[api.NotificationList](response).Items[0].Body, "19. Oktober 2026")
+}
+
 func TestListNotifications_AnotherUsersNotification_IsOmitted(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()
