@@ -121,6 +121,75 @@ paths:
           description: Changed
         default:
           $ref: "#/components/responses/Error"
+  /shifts/auto-fill:
+    post:
+      operationId: autoFillWeek
+      summary: Assigns a week's unassigned drafts, which stay drafts
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VenueWeekRequest"
+      responses:
+        "200":
+          description: What was assigned, and why the rest was not
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AutoFillResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /shifts/auto-fill/undo:
+    post:
+      operationId: undoAutoFill
+      summary: Unassigns the drafts of an auto-fill that have not changed since
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UndoAutoFillRequest"
+      responses:
+        "200":
+          description: How many were unassigned
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UndoAutoFillResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/availability:
+    get:
+      operationId: getOwnAvailability
+      summary: Returns the weekly times when the caller cannot work, and their preferred hours
+      responses:
+        "200":
+          description: The availability
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Availability"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: replaceOwnAvailability
+      summary: Replaces the caller's availability
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Availability"
+      responses:
+        "200":
+          description: The stored availability
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Availability"
+        default:
+          $ref: "#/components/responses/Error"
   /time-entries:
     post:
       operationId: clockIn
@@ -1501,6 +1570,131 @@ components:
           type: string
         userId:
           $ref: "#/components/schemas/Id"
+    ShiftVersion:
+      type: object
+      required:
+        - id
+        - version
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        version:
+          type: integer
+    AutoFillConstraint:
+      type: string
+      enum:
+        - dayOff
+        - unavailable
+        - overlap
+        - rest
+    UnfilledReason:
+      type: object
+      description: How many employees of the shift's venue and position a constraint excludes.
+      required:
+        - constraint
+        - employeeCount
+      properties:
+        constraint:
+          $ref: "#/components/schemas/AutoFillConstraint"
+        employeeCount:
+          type: integer
+    UnfilledShift:
+      type: object
+      required:
+        - id
+        - positionName
+        - date
+        - startAt
+        - endAt
+        - reasons
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        positionName:
+          type: string
+        templateName:
+          $ref: "#/components/schemas/ShiftTemplateName"
+        date:
+          $ref: "#/components/schemas/Date"
+        startAt:
+          $ref: "#/components/schemas/Instant"
+        endAt:
+          $ref: "#/components/schemas/Instant"
+        reasons:
+          type: array
+          description: Empty if no employee of the venue holds the position.
+          items:
+            $ref: "#/components/schemas/UnfilledReason"
+    AutoFillResult:
+      type: object
+      required:
+        - assigned
+        - unfilled
+      properties:
+        assigned:
+          type: array
+          items:
+            $ref: "#/components/schemas/ShiftVersion"
+        unfilled:
+          type: array
+          items:
+            $ref: "#/components/schemas/UnfilledShift"
+    UndoAutoFillRequest:
+      type: object
+      required:
+        - venueId
+        - week
+        - assigned
+      properties:
+        venueId:
+          $ref: "#/components/schemas/Id"
+        week:
+          $ref: "#/components/schemas/Date"
+        assigned:
+          type: array
+          description: As auto-fill returned it.
+          items:
+            $ref: "#/components/schemas/ShiftVersion"
+    UndoAutoFillResult:
+      type: object
+      required:
+        - unassignedCount
+      properties:
+        unassignedCount:
+          type: integer
+    UnavailablePeriod:
+      type: object
+      description: |
+        Recurs weekly. An endTime before startTime is on the next day. Without times it covers the
+        shifts that start on the weekday, as a day off does.
+      required:
+        - weekday
+      properties:
+        weekday:
+          type: integer
+          description: 1 is Monday and 7 is Sunday.
+          x-oapi-codegen-extra-tags:
+            validate: min=1,max=7
+        startTime:
+          $ref: "#/components/schemas/TimeOfDay"
+        endTime:
+          $ref: "#/components/schemas/TimeOfDay"
+    Availability:
+      type: object
+      required:
+        - unavailablePeriods
+      properties:
+        unavailablePeriods:
+          type: array
+          items:
+            $ref: "#/components/schemas/UnavailablePeriod"
+          x-oapi-codegen-extra-tags:
+            validate: max=28,dive
+        preferredWeeklyMinutes:
+          type: integer
+          description: Absent for no preference.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,min=60,max=4800
     LocationFix:
       type: object
       required:
@@ -2920,6 +3114,7 @@ components:
         - shortRest
         - otherVenueDraft
         - pendingDayOff
+        - unavailable
     ShiftWarning:
       type: object
       required:
@@ -3064,6 +3259,8 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/BusyPeriod"
+        availability:
+          $ref: "#/components/schemas/Availability"
     ScheduleTotals:
       type: object
       description: The venue's assigned shifts, priced like worked hours.

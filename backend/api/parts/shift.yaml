@@ -150,7 +150,8 @@ components:
         type: { $ref: '#/components/schemas/ShiftConflictType' }
         startAt: { $ref: '#/components/schemas/Instant' }
         endAt: { $ref: '#/components/schemas/Instant' }
-    ShiftWarningType: { type: string, enum: [overtime, shortRest, otherVenueDraft, pendingDayOff] }
+    ShiftWarningType:
+      { type: string, enum: [overtime, shortRest, otherVenueDraft, pendingDayOff, unavailable] }
     ShiftWarning:
       type: object
       required: [type]
@@ -234,6 +235,7 @@ components:
           { type: integer, description: The part of plannedMinutes above the weekly threshold. }
         dayOffs: { type: array, items: { $ref: '#/components/schemas/ScheduleDayOff' } }
         busyPeriods: { type: array, items: { $ref: '#/components/schemas/BusyPeriod' } }
+        availability: { $ref: '#/components/schemas/Availability' }
     ScheduleTotals:
       type: object
       description: The venue's assigned shifts, priced like worked hours.

@@ -34,8 +34,11 @@ type Employee struct {
 	// Shifts holds the employee's shifts at any venue, in the week and on the days around it.
 	Shifts []Shift
 	// DaysOff holds the approved days off.
-	DaysOff     []calendar.Date
-	Unavailable []Interval
+	DaysOff []calendar.Date
+	// UnavailableDates, like DaysOff, excludes the shifts that start on a date.
+	UnavailableDates []calendar.Date
+	// UnavailableIntervals excludes the shifts that overlap an interval.
+	UnavailableIntervals []Interval
 	// PreferredMinutes is the preferred weekly working time, or nil for no preference.
 	PreferredMinutes *int
 }

@@ -34,7 +34,7 @@ func TestAssignShifts_ExcludedEmployee_ReportsTheConstraint(t *testing.T) {
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
 			employee := buildEmployee()
-			employee.DaysOff, employee.Unavailable, employee.Shifts = testCase.days, testCase.unavailable, testCase.shifts
+			employee.DaysOff, employee.UnavailableIntervals, employee.Shifts = testCase.days, testCase.unavailable, testCase.shifts
 
 			result := autofill.AssignShifts(buildInput([]autofill.Shift{tuesdayEvening}, employee))
 
@@ -47,7 +47,7 @@ func TestAssignShifts_ExcludedEmployee_ReportsTheConstraint(t *testing.T) {
 func TestAssignShifts_ConstraintsAtTheirBoundary_AssignsTheShift(t *testing.T) {
 	employee := buildEmployee()
 	employee.DaysOff = []calendar.Date{monday.AddDays(2)}
-	employee.Unavailable = []autofill.Interval{buildInterval(2, 2, 4)}
+	employee.UnavailableIntervals = []autofill.Interval{buildInterval(2, 2, 4)}
 	employee.Shifts = []autofill.Shift{buildShift(1, 13, 5), buildShift(2, 13, 4)}
 
 	result := autofill.AssignShifts(buildInput([]autofill.Shift{buildShift(1, 18, 8)}, employee))

@@ -6,15 +6,15 @@ import (
 )
 
 const (
-	minRest = 11 * time.Hour
-	// maxDaySpan bounds a split shift from its first start to its last end, which leaves minRest in 24 hours.
-	maxDaySpan = 24*time.Hour - minRest
+	minRestMinutes = 11 * 60
+	// maxDaySpanMinutes bounds a split shift from its first start to its last end, which leaves the rest in 24 hours.
+	maxDaySpanMinutes = 24*60 - minRestMinutes
 )
 
 // Constraint is a hard constraint that excludes a qualified employee from a shift.
 type Constraint string
 
-// The constraints, in the order in which they are reported.
+// The constraints. An employee whom several exclude is counted under the first.
 const (
 	ConstraintDayOff      Constraint = "dayOff"
 	ConstraintUnavailable Constraint = "unavailable"
@@ -27,7 +27,8 @@ func (i Interval) Overlaps(other Interval) bool {
 	return i.StartAt.Before(other.EndAt) && other.StartAt.Before(i.EndAt)
 }
 
-func (i Interval) countMinutes() int { return int(i.EndAt.Unix()-i.StartAt.Unix()) / 60 }
+// countMinutes avoids Time.Sub, whose overflow checks would dominate the search's running time.
+func countMinutes(from, to time.Time) int { return int(to.Unix()-from.Unix()) / 60 }
 
 func isQualified(employee *Employee, shift *Shift) bool {
 	return slices.Contains(employee.VenueIDs, shift.VenueID) && slices.Contains(employee.PositionIDs, shift.PositionID)
@@ -38,7 +39,7 @@ func findViolation(employee *Employee, shift *Shift) (violated Constraint, isVio
 	switch {
 	case slices.Contains(employee.DaysOff, shift.Date):
 		return ConstraintDayOff, true
-	case slices.ContainsFunc(employee.Unavailable, shift.Overlaps):
+	case slices.Contains(employee.UnavailableDates, shift.Date), slices.ContainsFunc(employee.UnavailableIntervals, shift.Overlaps):
 		return ConstraintUnavailable, true
 	case slices.ContainsFunc(employee.Shifts, func(other Shift) bool { return shift.Overlaps(other.Interval) }):
 		return ConstraintOverlap, true
@@ -51,11 +52,12 @@ func findViolation(employee *Employee, shift *Shift) (violated Constraint, isVio
 
 // areIncompatible reports whether one person working both shifts would have an overlap or too little rest.
 func areIncompatible(earlier, later *Shift) bool {
-	if later.StartAt.Before(earlier.StartAt) {
+	if later.StartAt.Unix() < earlier.StartAt.Unix() {
 		earlier, later = later, earlier
 	}
+	gapMinutes := countMinutes(earlier.EndAt, later.StartAt)
 	if earlier.Date == later.Date {
-		return later.StartAt.Before(earlier.EndAt) || later.EndAt.Sub(earlier.StartAt) > maxDaySpan
+		return gapMinutes < 0 || countMinutes(earlier.StartAt, later.EndAt) > maxDaySpanMinutes
 	}
-	return later.StartAt.Sub(earlier.EndAt) < minRest
+	return gapMinutes < minRestMinutes
 }

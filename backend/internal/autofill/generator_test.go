@@ -82,8 +82,11 @@ func generateEmployee(random *rand.Rand, dayCount int) autofill.Employee {
 	if random.IntN(4) == 0 {
 		employee.DaysOff = []calendar.Date{monday.AddDays(random.IntN(dayCount))}
 	}
+	if random.IntN(6) == 0 {
+		employee.UnavailableDates = []calendar.Date{monday.AddDays(random.IntN(dayCount))}
+	}
 	if random.IntN(2) == 0 {
-		employee.Unavailable = []autofill.Interval{buildInterval(random.IntN(dayCount), random.IntN(24), 1+random.IntN(12))}
+		employee.UnavailableIntervals = []autofill.Interval{buildInterval(random.IntN(dayCount), random.IntN(24), 1+random.IntN(12))}
 	}
 	if random.IntN(3) == 0 {
 		// The range of days includes the Sunday before the week and the day after the last shift.

@@ -33,13 +33,13 @@ func newPlan(input Input) *plan {
 		added := &worker{Employee: &employee}
 		for _, shift := range employee.Shifts {
 			if shift.Date.StartOfWeek() == input.Week {
-				added.minutes += shift.countMinutes()
+				added.minutes += countMinutes(shift.StartAt, shift.EndAt)
 			}
 		}
 		created.workers = append(created.workers, added)
 	}
 	for _, shift := range input.Shifts {
-		added := &slot{Shift: &shift, minutes: shift.countMinutes()}
+		added := &slot{Shift: &shift, minutes: countMinutes(shift.StartAt, shift.EndAt)}
 		for _, candidate := range created.workers {
 			if added.isCandidate(candidate) {
 				added.candidates = append(added.candidates, candidate)

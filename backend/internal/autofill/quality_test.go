@@ -17,10 +17,10 @@ import (
 // employee who has been assigned otherShifts besides shift.
 func satisfiesConstraints(employee autofill.Employee, shift autofill.Shift, otherShifts []autofill.Shift) bool {
 	if !slices.Contains(employee.VenueIDs, shift.VenueID) || !slices.Contains(employee.PositionIDs, shift.PositionID) ||
-		slices.Contains(employee.DaysOff, shift.Date) {
+		slices.Contains(employee.DaysOff, shift.Date) || slices.Contains(employee.UnavailableDates, shift.Date) {
 		return false
 	}
-	for _, unavailable := range employee.Unavailable {
+	for _, unavailable := range employee.UnavailableIntervals {
 		if measureGap(shift.Interval, unavailable) < 0 {
 			return false
 		}

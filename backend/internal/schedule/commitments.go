@@ -18,8 +18,9 @@ const commitmentMarginDays = 2
 // Commitments is the input of the conflict and warning rules for one user.
 type Commitments struct {
 	// Shifts holds draft and published shifts at every venue. Only ID, VenueID, Date, StartAt, EndAt and Status are set.
-	Shifts  []api.Shift
-	DayOffs []api.ScheduleDayOff
+	Shifts       []api.Shift
+	DayOffs      []api.ScheduleDayOff
+	availability weeklyAvailability
 }
 
 // LoadCommitments returns, by user id, what the rules need to check shifts in the inclusive date range:
@@ -44,8 +45,15 @@ func LoadCommitments(ctx context.Context, querier postgres.Querier, orgID uuid.U
 	if err != nil {
 		return nil, fmt.Errorf("list users' days off: %w", err)
 	}
+	availabilityByUser, err := loadAvailabilities(ctx, querier, orgID, userIDs)
+	if err != nil {
+		return nil, err
+	}
 
 	commitmentsByUser := map[uuid.UUID]Commitments{}
+	for userID, availability := range availabilityByUser {
+		commitmentsByUser[userID] = Commitments{availability: availability}
+	}
 	for _, shift := range shifts {
 		commitments := commitmentsByUser[*shift.UserID]
 		commitments.Shifts = append(commitments.Shifts, shift)

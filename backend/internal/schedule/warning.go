@@ -34,6 +34,9 @@ func FindWarnings(shift api.Shift, commitments Commitments, overtimeMinutes int)
 	if dayOff, exists := commitments.findDayOff(shift.Date); exists && !dayOff.IsApproved {
 		warnings = append(warnings, api.ShiftWarning{Type: api.ShiftWarningTypePendingDayOff})
 	}
+	if commitments.availability.excludesShift(shift) {
+		warnings = append(warnings, api.ShiftWarning{Type: api.ShiftWarningTypeUnavailable})
+	}
 	return warnings
 }
 

@@ -105,6 +105,7 @@ func (p venuePlan) annotateEmployees(employees []api.ScheduleEmployee, venueID u
 		employee.PlannedMinutes = totals.RegularMinutes + totals.OvertimeMinutes
 		employee.OvertimeMinutes = totals.OvertimeMinutes
 		employee.DayOffs = append([]api.ScheduleDayOff{}, commitments.DayOffs...)
+		employee.Availability = &commitments.availability.Availability
 		employee.BusyPeriods = []api.BusyPeriod{}
 		for _, shift := range commitments.Shifts {
 			if shift.VenueID != venueID && shift.Date.StartOfWeek() == monday {
