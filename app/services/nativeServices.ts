@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 
+import { nativeDocumentExporter } from './documentExporter';
 import { NativeTimePicker } from './NativeTimePicker';
 import { nativeSecureStorage } from './secureStorage';
 import type { Services } from './types';
@@ -8,6 +9,7 @@ export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
     secureStorage: nativeSecureStorage,
+    documentExporter: nativeDocumentExporter,
     TimePicker: NativeTimePicker,
     SheetTextInput: BottomSheetTextInput,
   };

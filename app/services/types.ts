@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import type { DocumentExporter } from './documentExporter';
+
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -20,6 +22,7 @@ export interface TimePickerProps {
 export interface Services {
   apiUrl: string;
   secureStorage: SecureStorage;
+  documentExporter: DocumentExporter;
   TimePicker: ComponentType<TimePickerProps>;
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;

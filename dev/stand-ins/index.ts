@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TextInput } from 'react-native';
 
 import type { Services } from '../../app/services/types';
+import { browserDocumentExporter } from './browserDocumentExporter';
 import { TypedTimePicker } from './TypedTimePicker';
 
 /** The services that the browser preview and the screen tests share. */
@@ -9,6 +10,7 @@ export function createStandIns(apiUrl: string) {
   return {
     apiUrl,
     secureStorage: AsyncStorage,
+    documentExporter: browserDocumentExporter,
     TimePicker: TypedTimePicker,
     SheetTextInput: TextInput,
   } satisfies Services;
