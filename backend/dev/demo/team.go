@@ -46,7 +46,7 @@ var (
 	olivia  = &person{"owner", "Olivia Brandt", api.RoleOwner, 0, nil, nil}
 	marta   = &person{"manager", "Marta Nowak", api.RoleManager, 1900, barOnly, []string{headWaiter}}
 	ana     = &person{"staff", "Ana Ruiz", api.RoleStaff, 1400, bothVenues, []string{bartender, barista}}
-	noah    = &person{"newStaff", "Noah Fischer", api.RoleStaff, 1300, barOnly, []string{waiter}}
+	noah    = &person{"newStaff", "Noah Fischer", api.RoleStaff, 1000, barOnly, []string{waiter}}
 	ben     = &person{"ben", "Ben Keller", api.RoleStaff, 1450, barOnly, []string{bartender}}
 	chloe   = &person{"chloe", "Chloé Durand", api.RoleStaff, 1350, barOnly, []string{waiter}}
 	dimitri = &person{"dimitri", "Dimitri Papadakis", api.RoleStaff, 1600, barOnly, []string{cook}}
