@@ -6,7 +6,8 @@ import { createNetworkError, NETWORK_ERROR_CODE, toApiError } from './errors';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-const httpClient = axios.create({ timeout: DEFAULT_TIMEOUT_MS });
+// `indexes: null` sends a list as status=a&status=b, the form that the OpenAPI file declares.
+const httpClient = axios.create({ timeout: DEFAULT_TIMEOUT_MS, paramsSerializer: { indexes: null } });
 
 export function setApiUrl(apiUrl: string) {
   httpClient.defaults.baseURL = apiUrl;
