@@ -1,4 +1,5 @@
 CREATE EXTENSION IF NOT EXISTS btree_gist;
+CREATE EXTENSION IF NOT EXISTS unaccent;
 
 CREATE TABLE organizations (
     id                     uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -6,6 +6,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/riverqueue/river"
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/apperror"
@@ -43,6 +44,16 @@ func (s *Service) RequestPasswordReset(ctx context.Context, request api.ForgotPa
 // EnqueuePasswordMail queues an e-mail with a set-password link for the account with the normalized address.
 func (s *Service) EnqueuePasswordMail(ctx context.Context, tx *postgres.Tx, email string, purpose LinkPurpose) error {
 	return s.Jobs.Enqueue(ctx, tx, passwordMailArgs{Email: email, Purpose: purpose, FallbackLocale: i18n.FromContext(ctx).Locale})
+}
+
+// EnqueueInvitations queues an invitation for each account with one of the normalized addresses.
+func (s *Service) EnqueueInvitations(ctx context.Context, tx *postgres.Tx, emails []string) error {
+	fallbackLocale := i18n.FromContext(ctx).Locale
+	argsList := make([]river.JobArgs, len(emails))
+	for index, email := range emails {
+		argsList[index] = passwordMailArgs{Email: email, Purpose: PurposeInvitation, FallbackLocale: fallbackLocale}
+	}
+	return s.Jobs.EnqueueMany(ctx, tx, argsList)
 }
 
 func (s *Service) sendPasswordMail(ctx context.Context, args passwordMailArgs) error {

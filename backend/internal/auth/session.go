@@ -116,6 +116,14 @@ func (s *Service) revokeSession(ctx context.Context, sessionID uuid.UUID) error 
 	})
 }
 
+// RevokeAccess ends all of the user's sessions and password links.
+func RevokeAccess(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+	if _, err := tx.Exec(ctx, `DELETE FROM sessions WHERE user_id = $1`, userID); err != nil {
+		return fmt.Errorf("revoke sessions: %w", err)
+	}
+	return RevokePasswordLinks(ctx, tx, userID)
+}
+
 // Authenticate returns the Actor of an access token.
 func (s *Service) Authenticate(ctx context.Context, accessToken string) (access.Actor, error) {
 	claims, isValid := s.parseToken(accessToken, accessAudience)

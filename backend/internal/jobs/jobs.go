@@ -69,6 +69,21 @@ func (q *Queue) Enqueue(ctx context.Context, tx *postgres.Tx, args river.JobArgs
 	return nil
 }
 
+// EnqueueMany is Enqueue for several jobs, in one statement.
+func (q *Queue) EnqueueMany(ctx context.Context, tx *postgres.Tx, argsList []river.JobArgs) error {
+	if len(argsList) == 0 {
+		return nil
+	}
+	params := make([]river.InsertManyParams, len(argsList))
+	for index, args := range argsList {
+		params[index].Args = args
+	}
+	if _, err := q.client.InsertManyTx(ctx, tx.Tx, params); err != nil {
+		return fmt.Errorf("enqueue %d jobs: %w", len(params), err)
+	}
+	return nil
+}
+
 // Run works jobs until ctx is cancelled, then waits up to stopTimeout for running jobs.
 func (q *Queue) Run(ctx context.Context) error {
 	if err := q.client.Start(context.WithoutCancel(ctx)); err != nil {

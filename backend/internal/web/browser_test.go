@@ -1,7 +1,10 @@
 package web_test
 
 import (
+	"bytes"
+	"errors"
 	"io"
+	"mime/multipart"
 	"net/http"
 	"net/http/cookiejar"
 	"net/http/httptest"
@@ -85,4 +88,20 @@ func (p webPage) getFieldError(field string) string {
 
 func (p webPage) getFieldValue(field string) string {
 	return p.Find("[name='"+field+"']").AttrOr("value", "")
+}
+
+func newSignedInBrowser(f *testkit.Fixture, user *testkit.User) *browser {
+	b := newBrowser(f)
+	require.Equal(f.T, http.StatusOK, b.signIn(user.Email, testkit.Password).Status)
+	return b
+}
+
+func (b *browser) upload(path string, content []byte) webPage {
+	var body bytes.Buffer
+	writer := multipart.NewWriter(&body)
+	part, err := writer.CreateFormFile("file", "people.csv")
+	require.NoError(b.t, err)
+	_, err = part.Write(content)
+	require.NoError(b.t, errors.Join(err, writer.Close()))
+	return b.send(http.MethodPost, path, writer.FormDataContentType(), &body)
 }

@@ -2,11 +2,13 @@ package web
 
 import (
 	"errors"
+	"maps"
 	"net/url"
 	"slices"
 
 	"tapshift/backend/internal/apperror"
 	"tapshift/backend/internal/i18n"
+	"tapshift/backend/internal/validation"
 )
 
 // form holds a form's text as it was typed, and the errors to show with it. Fields are named like
@@ -31,6 +33,24 @@ func (f *form) Contains(field, value string) bool { return slices.Contains(f.Val
 
 // HasErrors reports whether the form was refused.
 func (f *form) HasErrors() bool { return f.status != 0 }
+
+// setDefaults fills the fields that were not submitted.
+func (f *form) setDefaults(defaults url.Values) {
+	merged := maps.Clone(defaults)
+	maps.Copy(merged, f.Values)
+	f.Values = merged
+}
+
+// submit calls save if every field could be parsed, and reports whether it succeeded. Otherwise it
+// checks input's validation tags, so that the user sees those errors at the same time.
+func (f *form) submit(input any, save func() error) bool {
+	if f.HasErrors() {
+		f.addError(validation.ValidateStruct(input))
+		return false
+	}
+	f.addError(save())
+	return !f.HasErrors()
+}
 
 // addError records err, unless it is nil. A field keeps its first error.
 func (f *form) addError(err error) {

@@ -4,9 +4,13 @@ import (
 	"bytes"
 	"cmp"
 	"fmt"
+	"io"
 	"log/slog"
+	"mime"
 	"net/http"
 	"strings"
+
+	"github.com/google/uuid"
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/access"
@@ -37,6 +41,8 @@ type page struct {
 	Title    string
 	Form     *form
 	Data     any
+	// BackPath is the target of the link above the title, if there is one.
+	BackPath string
 	// Status defaults to that of the form's error, or 200.
 	Status int
 }
@@ -44,6 +50,7 @@ type page struct {
 // view is the data of every template.
 type view struct {
 	page
+	formatter
 	Locale  string
 	Notice  string
 	Actor   access.Actor
@@ -62,6 +69,22 @@ func (c *requestContext) setLocale(locale string) {
 
 func (c *requestContext) translate(key string) string { return c.localizer.Translate(key, nil) }
 
+// getPathID returns the {id} of the route, or uuid.Nil, which matches no record, if it is malformed.
+func (c *requestContext) getPathID() uuid.UUID {
+	id, err := uuid.Parse(c.PathValue("id"))
+	if err != nil {
+		return uuid.Nil
+	}
+	return id
+}
+
+// buildPageURL returns the current URL with one query parameter replaced.
+func (c *requestContext) buildPageURL(name string, value any) string {
+	query := c.URL.Query()
+	query.Set(name, fmt.Sprint(value))
+	return c.URL.Path + "?" + query.Encode()
+}
+
 // render writes the page. If the form failed with an error that no input can fix, it returns that error instead.
 func (c *requestContext) render(p page) error {
 	if p.Form == nil {
@@ -71,7 +94,10 @@ func (c *requestContext) render(p page) error {
 		return p.Form.fatalError
 	}
 	section, _, _ := strings.Cut(strings.TrimPrefix(c.URL.Path, homePath), "/")
-	data := view{page: p, Locale: c.localizer.Locale, Notice: c.consumeNotice(), Actor: c.actor, Profile: c.profile, Section: section}
+	data := view{
+		page: p, formatter: c.newFormatter(), Locale: c.localizer.Locale, Notice: c.consumeNotice(),
+		Actor: c.actor, Profile: c.profile, Section: section,
+	}
 	var body bytes.Buffer
 	if err := getTemplate(p.Template, c.localizer.Locale).Execute(&body, data); err != nil {
 		return fmt.Errorf("render %s: %w", p.Template, err)
@@ -92,6 +118,14 @@ func (c *requestContext) renderError(err error) {
 	if c.render(page{Template: "error", Title: c.translate("web.error.title"), Data: message, Status: int(appError.Kind)}) != nil {
 		http.Error(c.writer, message, int(appError.Kind))
 	}
+}
+
+// sendCSV responds with a file to download.
+func (c *requestContext) sendCSV(fileName, content string) error {
+	c.writer.Header().Set("Content-Type", "text/csv; charset=utf-8")
+	c.writer.Header().Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": fileName}))
+	_, _ = io.WriteString(c.writer, content) // A write fails only when the client has disconnected.
+	return nil
 }
 
 // redirect sends the browser to path, which then shows the message "web.notice.<notice>" once. notice may be empty.

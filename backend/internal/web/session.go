@@ -6,6 +6,43 @@ import (
 	"tapshift/backend/internal/middleware"
 )
 
+// requireSession authenticates the request before handle and switches to the user's language.
+func (s *site) requireSession(handle handlerFunc) handlerFunc {
+	return func(c *requestContext) error {
+		actor, err := s.Auth.AuthenticateWebSession(c.Context(), c.readCookie(sessionCookieName))
+		if err != nil {
+			return err
+		}
+		profile, err := s.Organization.GetProfile(c.Context(), actor)
+		if err != nil {
+			return err
+		}
+		c.actor, c.profile = actor, &profile
+		if profile.Locale != nil {
+			c.setLocale(string(*profile.Locale))
+		}
+		return handle(c)
+	}
+}
+
+// requireOwner hides a page whose actions the services would refuse to a manager.
+func requireOwner(handle handlerFunc) handlerFunc {
+	return func(c *requestContext) error {
+		if err := c.actor.RequireOwner(); err != nil {
+			return err
+		}
+		return handle(c)
+	}
+}
+
+func (s *site) signOut(c *requestContext) error {
+	if err := s.Auth.EndWebSession(c.Context(), c.actor); err != nil {
+		return err
+	}
+	c.deleteCookie(sessionCookieName)
+	return c.redirect(signInPath, "")
+}
+
 func (s *site) showSignIn(c *requestContext) error { return renderSignIn(c, nil) }
 
 func (s *site) signIn(c *requestContext) error {

@@ -8,7 +8,6 @@ import (
 	"strings"
 
 	"tapshift/backend/internal/apperror"
-	"tapshift/backend/internal/auth"
 	"tapshift/backend/internal/i18n"
 	"tapshift/backend/internal/services"
 )
@@ -21,6 +20,8 @@ const (
 
 	contentSecurityPolicy = "default-src 'self'; object-src 'none'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
 )
+
+var errMalformedRequest = apperror.New(apperror.Malformed, "malformed_request")
 
 // handlerFunc responds to a request. An error that it returns is shown as an error page.
 type handlerFunc func(c *requestContext) error
@@ -35,22 +36,8 @@ type site struct {
 func RegisterRoutes(mux *http.ServeMux, allServices *services.Services, publicURL string) {
 	s := &site{Services: allServices, usesHTTPS: strings.HasPrefix(publicURL, "https://")}
 	csrfProtection := http.NewCrossOriginProtection()
-	csrfProtection.SetDenyHandler(s.servePublic(func(*requestContext) error { return apperror.ErrForbidden }))
+	csrfProtection.SetDenyHandler(s.serve(maxFormBytes, func(*requestContext) error { return apperror.ErrForbidden }))
 	mux.Handle(homePath, addSecurityHeaders(csrfProtection.Handler(s.buildRouter())))
-}
-
-func (s *site) buildRouter() *http.ServeMux {
-	router := http.NewServeMux()
-	router.HandleFunc("GET /admin/static/{version}/{file...}", serveStaticFile)
-	router.Handle(homePath, s.servePublic(func(*requestContext) error { return apperror.ErrNotFound }))
-
-	router.Handle("GET "+signInPath, s.servePublic(s.showSignIn))
-	router.Handle("POST "+signInPath, s.servePublic(s.signIn))
-	router.Handle("GET /admin/forgot-password", s.servePublic(s.showForgotPassword))
-	router.Handle("POST /admin/forgot-password", s.servePublic(s.requestPasswordReset))
-	router.Handle("GET "+auth.SetPasswordPath, s.servePublic(s.showSetPassword))
-	router.Handle("POST "+auth.SetPasswordPath, s.servePublic(s.setPassword))
-	return router
 }
 
 func addSecurityHeaders(next http.Handler) http.Handler {
@@ -62,19 +49,13 @@ func addSecurityHeaders(next http.Handler) http.Handler {
 	})
 }
 
-// servePublic adapts a handler that needs no session.
-func (s *site) servePublic(handle handlerFunc) http.Handler {
-	return s.serve(maxFormBytes, handle)
-}
-
+// serve adapts handle to net/http. It parses the form and shows errors.
 func (s *site) serve(maxBodyBytes int64, handle handlerFunc) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		r.Body = http.MaxBytesReader(w, r.Body, maxBodyBytes)
 		c := &requestContext{Request: r, writer: w, localizer: i18n.FromContext(r.Context()), usesHTTPS: s.usesHTTPS}
-		err := r.ParseForm()
-		if err != nil {
-			err = classifyBodyError(err)
-		} else {
+		err := classifyBodyError(r.ParseForm())
+		if err == nil {
 			err = handle(c)
 		}
 		if errors.Is(err, apperror.ErrUnauthenticated) {
@@ -86,10 +67,10 @@ func (s *site) serve(maxBodyBytes int64, handle handlerFunc) http.Handler {
 	})
 }
 
-// classifyBodyError keeps a size error, whose message names the limit, and reports any other as malformed.
+// classifyBodyError keeps nil and a size error, whose message names the limit, and reports any other as malformed.
 func classifyBodyError(err error) error {
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge || err == nil {
 		return err
 	}
-	return apperror.New(apperror.Malformed, "malformed_request")
+	return errMalformedRequest
 }

@@ -8,6 +8,7 @@ import (
 	"sync"
 
 	"tapshift/backend/internal/i18n"
+	"tapshift/backend/internal/organization"
 )
 
 //go:embed templates
@@ -32,9 +33,11 @@ func getTemplate(pageName, locale string) *template.Template {
 
 func buildTemplateFuncs(localizer i18n.Localizer) template.FuncMap {
 	return template.FuncMap{
-		"t":         func(key string, params ...any) string { return localizer.Translate(key, buildMap(params...)) },
-		"dict":      buildMap,
-		"staticURL": getStaticURL,
+		"t":               func(key string, params ...any) string { return localizer.Translate(key, buildMap(params...)) },
+		"dict":            buildMap,
+		"staticURL":       getStaticURL,
+		"languageOptions": listLanguageOptions,
+		"templateMinutes": organization.GetTemplateMinutes,
 	}
 }
 

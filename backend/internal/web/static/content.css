@@ -66,8 +66,10 @@
   max-width: 28rem;
 }
 
-.list {
+.list:not(.card) {
   padding: 0;
+}
+.list {
   list-style: none;
 }
 .list > li {
@@ -86,6 +88,52 @@
   flex: 1 1 16rem;
 }
 
+.link-list {
+  padding-block: 0.5rem;
+}
+.link-list > li {
+  position: relative;
+  flex-wrap: nowrap;
+}
+.link-list > li > .icon {
+  color: var(--muted);
+}
+
+.checklist {
+  padding-block: 0.25rem;
+}
+.checklist > li {
+  flex-direction: column;
+  align-items: start;
+  padding-block: 1.25rem;
+}
+.checklist .identity {
+  flex: none;
+  align-items: start;
+}
+.checklist .identity + * {
+  margin: 0.375rem 0 0 3.625rem;
+}
+
+.disclosure summary {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0.75rem;
+  cursor: pointer;
+}
+.disclosure[open] summary > .icon {
+  rotate: 90deg;
+}
+.disclosure .list {
+  margin-top: 0.75rem;
+}
+
+.figures {
+  display: grid;
+  gap: 0.75rem;
+  grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr));
+}
 .figure {
   font-size: 1.75rem;
   font-weight: 700;

@@ -116,6 +116,9 @@ input::file-selector-button {
 .field-notes p {
   margin-top: 0.375rem;
 }
+.field-error-text {
+  color: var(--danger);
+}
 .field-error {
   display: flex;
   gap: 0.375rem;
@@ -159,6 +162,9 @@ input::file-selector-button {
   gap: 0.5rem;
 }
 .choice {
+  background: var(--surface);
+  color: inherit;
+  text-decoration: none;
   display: inline-flex;
   min-height: 2.75rem;
   align-items: center;
@@ -169,7 +175,8 @@ input::file-selector-button {
   font-weight: 500;
   cursor: pointer;
 }
-.choice:has(:checked) {
+.choice:has(:checked),
+.choice[aria-current] {
   border-color: var(--primary);
   background: var(--primary-tint);
   color: var(--primary);
@@ -192,19 +199,6 @@ input::file-selector-button {
 }
 .filters .field {
   flex: 1 1 9rem;
-}
-
-.inline-form {
-  display: flex;
-  flex: 1;
-  align-items: start;
-  gap: 0.5rem;
-}
-.inline-form > :first-child {
-  flex: 1;
-}
-.inline-form .button {
-  flex: none;
 }
 
 @media (min-width: 62rem) {

@@ -37,7 +37,7 @@
   </div>
 {{end}}
 
-{{/* Also takes Options and EmptyLabel, the label of the option without a value. */}}
+{{/* Also takes Options, IsLabelHidden and EmptyLabel, the label of the option without a value. */}}
 {{define "select"}}
   <div class="field">
     <label for="{{.Name}}"{{if .IsLabelHidden}} class="visually-hidden"{{end}}>{{.Label}}</label>
@@ -53,6 +53,8 @@
 {{define "choices"}}
   <fieldset class="field">
     <legend>{{.Label}}</legend>
+    {{/* The empty value submits the field also when nothing is checked. */}}
+    {{if eq .Type "checkbox"}}<input type="hidden" name="{{.Name}}" value="">{{end}}
     <div class="choices">
       {{range .Options}}
         <label class="choice">

@@ -13,6 +13,23 @@
   <link rel="stylesheet" href="{{staticURL "content.css"}}">
   <script type="module" src="{{staticURL "admin.js"}}"></script>
 </head>
+{{if .Profile}}
+<body class="signed-in">
+  {{template "navigation" .}}
+  <main class="content" id="main">
+    <div class="page-header">
+      <div>
+        {{with .BackPath}}<a class="back-link" href="{{.}}">{{template "icon" "chevron-back"}}{{t "web.common.back"}}</a>{{end}}
+        <h1>{{.Title}}</h1>
+        {{block "subtitle" .}}{{end}}
+      </div>
+      {{block "actions" .}}{{end}}
+    </div>
+    {{template "messages" .}}
+    {{template "content" .}}
+  </main>
+</body>
+{{else}}
 <body class="public">
   <main class="public-panel">
     {{template "brand"}}
@@ -23,4 +40,5 @@
     </div>
   </main>
 </body>
+{{end}}
 </html>

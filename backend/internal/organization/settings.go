@@ -1,0 +1,70 @@
+package organization
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"tapshift/backend/internal/access"
+	"tapshift/backend/internal/apperror"
+	"tapshift/backend/internal/postgres"
+	"tapshift/backend/internal/validation"
+)
+
+var errCurrencyLocked = apperror.New(apperror.Conflict, "currency_locked").WithField("currency")
+
+// Settings holds the editable fields of an organization.
+type Settings struct {
+	Name     string `json:"name" validate:"notblank,max=120"`
+	Currency string `json:"currency" validate:"iso4217"`
+	Timezone string `json:"timezone" validate:"timezone"`
+}
+
+// UpdateSettings replaces the organization's settings. A new currency relabels every amount without
+// converting it, so it is refused while any payroll is locked.
+func (s *Service) UpdateSettings(ctx context.Context, actor access.Actor, settings Settings) error {
+	settings = Settings{
+		Name:     normalizeName(settings.Name),
+		Currency: strings.ToUpper(strings.TrimSpace(settings.Currency)),
+		Timezone: strings.TrimSpace(settings.Timezone),
+	}
+	return s.changeReferenceData(ctx, actor, func(tx *postgres.Tx) (change, error) {
+		if err := validation.ValidateStruct(settings); err != nil {
+			return change{}, err
+		}
+		if err := lockOrganization(ctx, tx, actor.OrgID); err != nil {
+			return change{}, err
+		}
+		current, err := LoadOrganization(ctx, tx, actor.OrgID)
+		if err != nil {
+			return change{}, err
+		}
+		if settings.Currency != current.Currency && current.PayrollLockedThrough != nil {
+			return change{}, errCurrencyLocked
+		}
+		_, err = tx.Exec(ctx, `UPDATE organizations SET name = $2, currency = $3, timezone = $4 WHERE id = $1`,
+			actor.OrgID, settings.Name, settings.Currency, settings.Timezone)
+		before := Settings{Name: current.Name, Currency: current.Currency, Timezone: current.Timezone}
+		return change{entityType: "organization", entityID: actor.OrgID, action: "update", before: before, after: settings}, err
+	})
+}
+
+// SetupProgress says which steps of the first-run checklist are done.
+type SetupProgress struct {
+	HasVenue bool
+	// HasPeople means that the organization has a user besides the actor.
+	HasPeople bool
+}
+
+// GetSetupProgress returns the state of an owner's checklist.
+func (s *Service) GetSetupProgress(ctx context.Context, actor access.Actor) (SetupProgress, error) {
+	if err := actor.RequireOwner(); err != nil {
+		return SetupProgress{}, err
+	}
+	progress := SetupProgress{HasVenue: len(actor.VenueIDs) > 0}
+	err := s.DB.QueryRow(ctx, `SELECT EXISTS (SELECT FROM users WHERE org_id = $1 AND id <> $2)`, actor.OrgID, actor.UserID).Scan(&progress.HasPeople)
+	if err != nil {
+		return SetupProgress{}, fmt.Errorf("find other users: %w", err)
+	}
+	return progress, nil
+}
