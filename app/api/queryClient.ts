@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { isRefusal } from './errors';
 import type { Schemas } from './types';
@@ -37,4 +37,9 @@ export function createQueryClient() {
 
 export async function invalidateTopics(queryClient: QueryClient, topics: readonly Topic[]) {
   await Promise.all(topics.map((topic) => queryClient.invalidateQueries({ queryKey: [topic] })));
+}
+
+/** True until the first attempt succeeds or fails. For a control that must not wait for the retries. */
+export function isAwaitingFirstResponse(query: UseQueryResult) {
+  return query.isPending && query.failureCount === 0 && query.errorUpdateCount === 0;
 }

@@ -11,9 +11,10 @@ const variants = {
   tinted: { background: 'primaryTint', foreground: 'primary' },
   danger: { background: 'dangerTint', foreground: 'danger' },
   plain: { background: null, foreground: 'primary' },
-  /** White buttons for the blue and the green GradientCard. */
+  /** White buttons for the blue, the green and the red GradientCard. */
   onBlue: { background: 'onAction', foreground: 'action' },
   onGreen: { background: 'onAction', foreground: 'successStart' },
+  onRed: { background: 'onAction', foreground: 'dangerStart' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
 export interface ButtonProps {

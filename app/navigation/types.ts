@@ -32,8 +32,16 @@ export type MainParamList = {
   RecordAbsence: { userId?: string } | undefined;
 
   TimeEntryDetail: { entryId: string };
+  /** `refusedClientId` names a refused time on this phone, which the request replaces. */
   CorrectionRequestForm:
-    { entryId?: string; venueId?: string; clockInAt?: string; clockOutAt?: string } | undefined;
+    | {
+        entryId?: string;
+        refusedClientId?: string;
+        venueId?: string;
+        clockInAt?: string;
+        clockOutAt?: string;
+      }
+    | undefined;
   CorrectionRequestDetail: { requestId: string };
   ManualEntryForm: { userId?: string; venueId?: string; date?: string } | undefined;
   TimeReview: undefined;

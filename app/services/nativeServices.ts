@@ -1,6 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 
 import { nativeDocumentExporter } from './documentExporter';
+import { nativeLocation } from './location';
+import { NativeGeofenceMap } from './NativeGeofenceMap';
 import { NativeTimePicker } from './NativeTimePicker';
 import { nativeSecureStorage } from './secureStorage';
 import type { Services } from './types';
@@ -10,6 +12,8 @@ export function createNativeServices(apiUrl: string): Services {
     apiUrl,
     secureStorage: nativeSecureStorage,
     documentExporter: nativeDocumentExporter,
+    location: nativeLocation,
+    GeofenceMap: NativeGeofenceMap,
     TimePicker: NativeTimePicker,
     SheetTextInput: BottomSheetTextInput,
   };

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import type { DocumentExporter } from './documentExporter';
+import type { Schemas } from '../api/types';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -18,11 +19,32 @@ export interface TimePickerProps {
   onClose: () => void;
 }
 
+/** `undetermined` means that the system's dialog can still be shown. */
+export type LocationPermission = 'granted' | 'approximate' | 'denied' | 'undetermined';
+
+export interface LocationService {
+  /** Whether location services are switched on for the whole phone. */
+  isEnabled(): Promise<boolean>;
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  /** Takes one high-accuracy fix, never a cached one. It resolves to null if there is none within 15 s. */
+  getFreshFix(): Promise<Schemas['LocationFix'] | null>;
+  openAppSettings(): Promise<void>;
+  openLocationSettings(): Promise<void>;
+}
+
+export interface GeofenceMapProps {
+  venue: Schemas['Venue'];
+}
+
 /** What the app needs from the device and that the browser preview or a test must replace. */
 export interface Services {
   apiUrl: string;
   secureStorage: SecureStorage;
   documentExporter: DocumentExporter;
+  location: LocationService;
+  /** Fills its parent with the venue's point and geofence circle. */
+  GeofenceMap: ComponentType<GeofenceMapProps>;
   TimePicker: ComponentType<TimePickerProps>;
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;

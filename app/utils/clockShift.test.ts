@@ -1,9 +1,9 @@
-import type { components } from '../api/schema.gen';
+import type { Schemas } from '../api/types';
 import { findClockInShifts, findEntryShift, findTodayShift, isClockOutMissed } from './clockShift';
 
-const parseInstant = (text: string) => new Date(`2026-10-${text.replace(' ', 'T')}:00+02:00`);
+const parseInstant = (text: string) => Date.parse(`2026-10-${text.replace(' ', 'T')}:00+02:00`);
 
-function buildShift(start: string, end: string): components['schemas']['ShiftSummary'] {
+function buildShift(start: string, end: string): Schemas['ShiftSummary'] {
   return {
     id: start,
     venueId: 'harbor',
@@ -11,8 +11,8 @@ function buildShift(start: string, end: string): components['schemas']['ShiftSum
     positionId: 'bartender',
     positionName: 'Bartender',
     date: `2026-10-${start.slice(0, 2)}`,
-    startAt: parseInstant(start).toISOString(),
-    endAt: parseInstant(end).toISOString(),
+    startAt: new Date(parseInstant(start)).toISOString(),
+    endAt: new Date(parseInstant(end)).toISOString(),
     status: 'published',
     note: '',
   };
@@ -51,7 +51,7 @@ describe('findTodayShift', () => {
 });
 
 describe('findEntryShift', () => {
-  const entry = { venueId: 'harbor', clockInAt: parseInstant('14 11:55').toISOString() };
+  const entry = { venueId: 'harbor', clockInAt: '2026-10-14T11:55:00+02:00' };
 
   it('keeps the shift after its end', () => {
     expect(findEntryShift([afternoon], entry, parseInstant('14 18:30'))).toBe(afternoon);
@@ -62,7 +62,9 @@ describe('findEntryShift', () => {
   });
 
   it('ignores shifts at another venue', () => {
-    expect(findEntryShift([afternoon], { ...entry, venueId: 'corner' }, parseInstant('14 13:00'))).toBeUndefined();
+    expect(
+      findEntryShift([afternoon], { ...entry, venueId: 'corner' }, parseInstant('14 13:00')),
+    ).toBeUndefined();
   });
 });
 

@@ -1,26 +1,36 @@
-import type { components } from '../api/schema.gen';
+import type { Schemas } from '../api/types';
+import { getTimeOfDayOf } from './date';
 
-type ShiftSummary = components['schemas']['ShiftSummary'];
+type ShiftSummary = Schemas['ShiftSummary'];
 
 const HOUR_MS = 3_600_000;
+const QUARTER_HOUR_MS = HOUR_MS / 4;
 /** How long before its start a shift decides the venue of a clock-in. */
 const SHIFT_LEAD_TIME_MS = HOUR_MS;
 /** How long an entry may stay open before its clock-out counts as missed. */
-export const MAX_OPEN_DURATION_MS = 16 * HOUR_MS;
+const MAX_OPEN_DURATION_MS = 16 * HOUR_MS;
 
 /** Returns the shifts that are running at `now` or start within an hour, the nearest start first. */
-export function findClockInShifts(shifts: ShiftSummary[], now: Date): ShiftSummary[] {
-  const getStartOffset = (shift: ShiftSummary) => Date.parse(shift.startAt) - now.getTime();
+export function findClockInShifts(shifts: ShiftSummary[], now: number): ShiftSummary[] {
+  const getStartOffset = (shift: ShiftSummary) => Date.parse(shift.startAt) - now;
   return shifts
-    .filter((shift) => getStartOffset(shift) <= SHIFT_LEAD_TIME_MS && Date.parse(shift.endAt) > now.getTime())
+    .filter((shift) => getStartOffset(shift) <= SHIFT_LEAD_TIME_MS && Date.parse(shift.endAt) > now)
     .sort((first, second) => Math.abs(getStartOffset(first)) - Math.abs(getStartOffset(second)));
 }
 
+/** Returns the venues of the shifts to clock in for now, or else all active ones. With several, the user chooses. */
+export function listClockInVenues(venues: Schemas['Venue'][], shifts: ShiftSummary[], now: number) {
+  const activeVenues = venues.filter((venue) => venue.active);
+  const shiftVenueIds = findClockInShifts(shifts, now).map((shift) => shift.venueId);
+  const shiftVenues = activeVenues.filter((venue) => shiftVenueIds.includes(venue.id));
+  return shiftVenues.length > 0 ? shiftVenues : activeVenues;
+}
+
 /** Returns the shift to clock in for now, or else the next one on `today`. `shifts` is in time order. */
-export function findTodayShift(shifts: ShiftSummary[], now: Date, today: string): ShiftSummary | undefined {
+export function findTodayShift(shifts: ShiftSummary[], now: number, today: string): ShiftSummary | undefined {
   return (
     findClockInShifts(shifts, now)[0] ??
-    shifts.find((shift) => shift.date === today && Date.parse(shift.startAt) > now.getTime())
+    shifts.find((shift) => shift.date === today && Date.parse(shift.startAt) > now)
   );
 }
 
@@ -28,22 +38,38 @@ export function findTodayShift(shifts: ShiftSummary[], now: Date, today: string)
 export function findEntryShift(
   shifts: ShiftSummary[],
   entry: { venueId: string; clockInAt: string },
-  now: Date,
+  now: number,
 ): ShiftSummary | undefined {
   const venueShifts = shifts.filter((shift) => shift.venueId === entry.venueId);
-  const clockInAt = new Date(entry.clockInAt);
-  const firstShift = findClockInShifts(venueShifts, clockInAt)[0];
-  if (firstShift && Date.parse(firstShift.endAt) > now.getTime()) return firstShift;
-  const runningShift = findClockInShifts(venueShifts, now).find((shift) => Date.parse(shift.startAt) <= now.getTime());
+  const firstShift = findClockInShifts(venueShifts, Date.parse(entry.clockInAt))[0];
+  if (firstShift && Date.parse(firstShift.endAt) > now) return firstShift;
+  const runningShift = findClockInShifts(venueShifts, now).find((shift) => Date.parse(shift.startAt) <= now);
   return runningShift ?? firstShift;
 }
 
 /** Returns how much of `shift` has passed at `now`, from 0 to 1. */
-export function getShiftProgress(shift: ShiftSummary, now: Date): number {
+export function getShiftProgress(shift: ShiftSummary, now: number): number {
   const startTime = Date.parse(shift.startAt);
-  return Math.min(1, Math.max(0, (now.getTime() - startTime) / (Date.parse(shift.endAt) - startTime)));
+  return Math.min(1, Math.max(0, (now - startTime) / (Date.parse(shift.endAt) - startTime)));
 }
 
-export function isClockOutMissed(clockInAt: string, now: Date): boolean {
-  return now.getTime() - Date.parse(clockInAt) >= MAX_OPEN_DURATION_MS;
+export function isClockOutMissed(clockInAt: string, now: number): boolean {
+  return now - Date.parse(clockInAt) >= MAX_OPEN_DURATION_MS;
+}
+
+/**
+ * Returns the instants within a day after `clockInAt` at which the wall clock reads `timeOfDay`. There are
+ * two in the hour that a DST change repeats, and none in the hour that it skips.
+ */
+export function listClockOutInstants(clockInAt: string, timeOfDay: string, timeZone: string): string[] {
+  const startTime = Date.parse(clockInAt);
+  // Every UTC offset is a multiple of a quarter of an hour, so the minutes fix the candidates.
+  const minuteOffset = (Number(timeOfDay.slice(3)) % 15) * 60_000;
+  const firstCandidate = startTime - (startTime % QUARTER_HOUR_MS) + minuteOffset;
+  return Array.from({ length: 24 * 4 + 1 }, (_, index) => firstCandidate + index * QUARTER_HOUR_MS)
+    .filter(
+      (time) =>
+        time > startTime && time <= startTime + 24 * HOUR_MS && getTimeOfDayOf(time, timeZone) === timeOfDay,
+    )
+    .map((time) => new Date(time).toISOString());
 }

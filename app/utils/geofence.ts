@@ -1,6 +1,5 @@
-import type { components } from '../api/schema.gen';
+import type { Schemas } from '../api/types';
 
-type Schemas = components['schemas'];
 type Geofence = Pick<Schemas['Venue'], 'latitude' | 'longitude' | 'geofenceRadiusM'>;
 
 export type GeofenceResult = 'accepted' | 'accuracyTooLow' | 'tooFar';
@@ -13,7 +12,8 @@ export function measureFix(venue: Geofence, fix: Schemas['LocationFix']): Schema
   const latitudeSine = Math.sin(toRadians(fix.latitude - venue.latitude) / 2);
   const longitudeSine = Math.sin(toRadians(fix.longitude - venue.longitude) / 2);
   const haversine =
-    latitudeSine ** 2 + Math.cos(toRadians(venue.latitude)) * Math.cos(toRadians(fix.latitude)) * longitudeSine ** 2;
+    latitudeSine ** 2 +
+    Math.cos(toRadians(venue.latitude)) * Math.cos(toRadians(fix.latitude)) * longitudeSine ** 2;
   // Rounding can take haversine above 1 near the antipode, where asin returns NaN.
   const distanceM = 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(haversine, 1)));
   return { distanceM, accuracyM: fix.accuracyM, geofenceRadiusM: venue.geofenceRadiusM };
@@ -26,7 +26,11 @@ export function evaluateGeofence(measurement: Schemas['FixMeasurement']): Geofen
 }
 
 /** Caps the accuracy at MAX_ACCURACY_M, as the server does when it flags a clock-out as off-site. */
-export function isOutsideGeofence({ distanceM, accuracyM, geofenceRadiusM }: Schemas['FixMeasurement']): boolean {
+export function isOutsideGeofence({
+  distanceM,
+  accuracyM,
+  geofenceRadiusM,
+}: Schemas['FixMeasurement']): boolean {
   return distanceM > geofenceRadiusM + Math.min(accuracyM, MAX_ACCURACY_M);
 }
 

@@ -66,4 +66,5 @@ export function addAccountRoutes(fakeApi: FakeApi, initialProfile: Schemas['Prof
   fakeApi.on('get', '/me', () => profile);
   fakeApi.on('patch', '/me', ({ body }) => (profile = { ...profile, ...body }));
   fakeApi.on('get', '/me/shifts', () => ({ items: [] }));
+  fakeApi.on('get', '/me/clock', () => ({ hasPendingCorrection: false }));
 }

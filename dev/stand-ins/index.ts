@@ -3,6 +3,8 @@ import { TextInput } from 'react-native';
 
 import type { Services } from '../../app/services/types';
 import { browserDocumentExporter } from './browserDocumentExporter';
+import { LocationStandIn } from './location';
+import { SketchedGeofenceMap } from './SketchedGeofenceMap';
 import { TypedTimePicker } from './TypedTimePicker';
 
 /** The services that the browser preview and the screen tests share. */
@@ -11,6 +13,8 @@ export function createStandIns(apiUrl: string) {
     apiUrl,
     secureStorage: AsyncStorage,
     documentExporter: browserDocumentExporter,
+    location: new LocationStandIn(),
+    GeofenceMap: SketchedGeofenceMap,
     TimePicker: TypedTimePicker,
     SheetTextInput: TextInput,
   } satisfies Services;

@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand';
 
 import {
   EMPTY_RECORD,
@@ -6,18 +6,10 @@ import {
   writeRecord,
   type ClockEvent,
   type ClockRecord,
-  type ClockStorage,
-  type OpenEntry,
+  type ClockOwner,
 } from './record';
 import { applyEvent, isPendingEvent } from './selectors';
-
-export type SendResult = { status: 'acknowledged' } | { status: 'refused'; reason: string };
-
-/** Calls the server as the queue's user. A rejected promise means that the outcome is unknown. */
-export interface ClockTransport {
-  sendEvent(event: ClockEvent): Promise<SendResult>;
-  fetchOpenEntry(): Promise<OpenEntry | null>;
-}
+import { fetchOpenEntry, sendEvent } from './requests';
 
 export interface ClockQueueState extends ClockRecord {
   isLoaded: boolean;
@@ -33,25 +25,23 @@ export class ClockQueue {
   /** Incremented whenever a fetch of the open entry that is in flight may have become stale. */
   private serverRevision = 0;
 
-  constructor(
-    private readonly userId: string,
-    private readonly storage: ClockStorage,
-    private readonly transport: ClockTransport,
-  ) {}
+  constructor(private readonly userId: string) {}
 
   loadRecord(): Promise<void> {
     return this.updateRecord((record) => record);
   }
 
   /** Resolves once `event` is on the device. It does not send it. */
-  appendEvent(event: ClockEvent): Promise<void> {
-    return this.updateRecord((record) => ({ ...record, events: [...record.events, event] }));
+  appendEvent(event: ClockEvent, owner: ClockOwner): Promise<void> {
+    return this.updateRecord((record) => ({ ...record, owner, events: [...record.events, event] }));
   }
 
   discardRefusedEvents(entryClientId: string): Promise<void> {
     return this.updateRecord((record) => ({
       ...record,
-      events: record.events.filter((event) => isPendingEvent(event) || event.entry.clientId !== entryClientId),
+      events: record.events.filter(
+        (event) => isPendingEvent(event) || event.entry.clientId !== entryClientId,
+      ),
     }));
   }
 
@@ -64,16 +54,20 @@ export class ClockQueue {
   /** Learns of changes made elsewhere: on another phone, or by a manager. */
   async refreshOpenEntry(): Promise<void> {
     const revision = ++this.serverRevision;
-    const confirmedEntry = await this.transport.fetchOpenEntry();
-    await this.updateRecord((record) => (revision === this.serverRevision ? { ...record, confirmedEntry } : record));
+    const confirmedEntry = await fetchOpenEntry(this.userId);
+    await this.updateRecord((record) =>
+      revision === this.serverRevision ? { ...record, confirmedEntry } : record,
+    );
   }
 
   private async sendPendingEvents(): Promise<void> {
     try {
       await this.loadRecord();
       for (let event = this.findNextEvent(); event; event = this.findNextEvent()) {
-        const result = await this.transport.sendEvent(event);
-        await (result.status === 'acknowledged' ? this.removeEvent(event) : this.markRefused(event, result.reason));
+        const result = await sendEvent(this.userId, event);
+        await (result.status === 'acknowledged'
+          ? this.removeEvent(event)
+          : this.markRefused(event, result.reason));
       }
     } finally {
       this.activeFlush = null;
@@ -96,20 +90,31 @@ export class ClockQueue {
   private markRefused(refused: ClockEvent, refusal: string): Promise<void> {
     return this.updateRecord((record) => ({
       ...record,
-      events: record.events.map((event) => (event.clientId === refused.clientId ? { ...event, refusal } : event)),
+      events: record.events.map((event) =>
+        event.clientId === refused.clientId ? { ...event, refusal } : event,
+      ),
     }));
   }
 
   /** Runs read-modify-write cycles one at a time, so that none overwrites another's result. */
   private updateRecord(change: (record: ClockRecord) => ClockRecord): Promise<void> {
     const update = this.lastUpdate.then(async () => {
-      const stored = await readRecord(this.storage, this.userId);
+      const stored = await readRecord(this.userId);
       const changed = change(stored);
-      if (changed !== stored) await writeRecord(this.storage, this.userId, changed);
+      if (changed !== stored) await writeRecord(this.userId, changed);
       this.store.setState({ ...changed, isLoaded: true });
     });
     // The caller receives the failure; the next update must still run.
     this.lastUpdate = update.catch(() => undefined);
     return update;
   }
+}
+
+const queues = new Map<string, ClockQueue>();
+
+/** Returns the user's only queue. It outlives a session, because a request can finish after sign-out. */
+export function getClockQueue(userId: string) {
+  const queue = queues.get(userId) ?? new ClockQueue(userId);
+  queues.set(userId, queue);
+  return queue;
 }

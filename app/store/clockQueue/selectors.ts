@@ -10,6 +10,10 @@ export function isPendingEvent(event: ClockEvent): boolean {
   return event.refusal === undefined;
 }
 
+export function selectPendingEvents({ events }: ClockRecord): ClockEvent[] {
+  return events.filter(isPendingEvent);
+}
+
 /** Returns the open entry after `event`. Applying an event twice changes nothing. */
 export function applyEvent(openEntry: OpenEntry | null, event: ClockEvent): OpenEntry | null {
   if (openEntry?.clientId !== event.entry.clientId) {
@@ -21,8 +25,8 @@ export function applyEvent(openEntry: OpenEntry | null, event: ClockEvent): Open
 }
 
 /** Returns the open entry that the server will have once it accepts the pending events. */
-export function selectOpenEntry({ events, confirmedEntry }: ClockRecord): OpenEntry | null {
-  return events.filter(isPendingEvent).reduce(applyEvent, confirmedEntry);
+export function selectOpenEntry(record: ClockRecord): OpenEntry | null {
+  return selectPendingEvents(record).reduce(applyEvent, record.confirmedEntry);
 }
 
 /** Merges the events of each entry. A refused clock-in's reason wins, because it causes the clock-out's refusal. */

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { hasErrorCode } from '../../../api/errors';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/TextField';
@@ -11,6 +12,7 @@ import { useSubmit } from '../../../hooks/useSubmit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useSession } from '../../../store/session';
 import { createEmailRule } from '../../../utils/formRules';
+import { UnsentTimesNotice } from '../../shared/clock/UnsentTimesNotice';
 import { AuthLayout } from '../components/AuthLayout';
 import { emailInputProps } from '../components/emailInputProps';
 
@@ -18,13 +20,14 @@ export function SignInScreen() {
   const t = useTranslation();
   const navigation = useNavigation();
   const { signIn } = useAccount();
-  const signOutReason = useSession((session) => session.endedSession?.reason);
+  const endedSession = useSession((session) => session.endedSession);
+  const signOutReason = endedSession?.reason;
   const schema = z.object({
     email: createEmailRule(t),
     password: z.string().min(1, t('common.validation.required')),
   });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { email: '', password: '' } });
-  const { submit, isSubmitting, errorMessage } = useSubmit(form, signIn);
+  const { submit, isSubmitting, error, errorMessage } = useSubmit(form, signIn);
   const signOutMessage =
     signOutReason && signOutReason !== 'userRequest' ? t(`account.signIn.${signOutReason}`) : undefined;
 
@@ -48,6 +51,8 @@ export function SignInScreen() {
         onSubmitEditing={submit}
       />
       <Banner message={errorMessage ?? signOutMessage} />
+      {hasErrorCode(error, 'inactive') && <UnsentTimesNotice email={form.getValues('email')} />}
+      {!error && endedSession?.reason === 'inactive' && <UnsentTimesNotice userId={endedSession.userId} />}
       <Button label={t('account.signIn.submit')} isLoading={isSubmitting} onPress={submit} />
       <Button
         compact

@@ -1,6 +1,18 @@
+import { GreetingHeader } from '../../../components/GreetingHeader';
 import { Screen } from '../../../components/Screen';
-import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { ClockCard } from '../../shared/clock/ClockCard';
+import { useOfflineClockMessage } from '../../shared/clock/useOfflineClockMessage';
+import { NextShifts } from './components/NextShifts';
 
 export function StaffHomeScreen() {
-  return <Screen header={<ScreenHeader title="" />} />;
+  const offlineMessage = useOfflineClockMessage();
+  return (
+    <Screen header={<GreetingHeader />} offlineMessage={offlineMessage}>
+      <ScrollContent>
+        <ClockCard />
+        <NextShifts />
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 
+import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { useAccount } from '../../../../hooks/useAccount';
+import { useUnsentClockEventCount } from '../../../../hooks/useClock';
 import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function SignOutButton() {
   const t = useTranslation();
   const { signOut } = useAccount();
+  const unsentCount = useUnsentClockEventCount();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -26,7 +29,11 @@ export function SignOutButton() {
         confirmLabel={t('account.signOut.action')}
         onConfirm={signOut}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        {unsentCount > 0 && (
+          <Banner tone="warning" message={t('clock.unsent.signOut', { count: unsentCount })} />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

@@ -1,0 +1,69 @@
+import type { Schemas } from '../../../api/types';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useNow } from '../../../hooks/useNow';
+import type { Translate } from '../../../i18n/translate';
+import { useTranslation } from '../../../i18n/useTranslation';
+import type { OpenEntry } from '../../../store/clockQueue/record';
+import {
+  findEntryShift,
+  findTodayShift,
+  getShiftProgress,
+  isClockOutMissed,
+} from '../../../utils/clockShift';
+import { getDateOf } from '../../../utils/date';
+
+type Shift = Schemas['ShiftSummary'];
+
+/** The state of the clock card and its texts, which the full and the compact layout share. */
+export type ClockSummary = { label: string; detail: string } & (
+  | { state: 'clockedOut'; headline: string; hasShift: boolean }
+  | { state: 'clockedIn'; entry: OpenEntry; progress?: number }
+  | { state: 'clockOutMissed'; headline: string; entry: OpenEntry; shift?: Shift }
+);
+
+function describeShiftStart(shift: Shift, now: number, t: Translate) {
+  const minuteCount = Math.ceil((Date.parse(shift.startAt) - now) / 60_000);
+  if (minuteCount <= 0) return t('clock.card.currentShift');
+  if (minuteCount <= 60) return t('clock.card.shiftInMinutes', { minutes: minuteCount });
+  return t('clock.card.shiftInHours', { hours: Math.round(minuteCount / 60) });
+}
+
+export function useClockSummary(entry: OpenEntry | null, shifts: Shift[]): ClockSummary {
+  const t = useTranslation();
+  const now = useNow();
+  const { formatDateTime, formatTime, formatTimeRange, timeZone } = useFormatter();
+
+  if (entry && !isClockOutMissed(entry.clockInAt, now)) {
+    const shift = findEntryShift(shifts, entry, now);
+    const until = shift && t('clock.card.until', { time: formatTime(shift.endAt) });
+    return {
+      state: 'clockedIn',
+      entry,
+      label: t('clock.card.clockedInAt', { time: formatTime(entry.clockInAt) }),
+      detail: shift ? `${shift.positionName} · ${entry.venueName} · ${until}` : entry.venueName,
+      progress: shift && getShiftProgress(shift, now),
+    };
+  }
+  if (entry && !entry.hasPendingCorrection) {
+    return {
+      state: 'clockOutMissed',
+      entry,
+      shift: findEntryShift(shifts, entry, Date.parse(entry.clockInAt)),
+      label: entry.venueName,
+      headline: t('clock.missed.title'),
+      detail: t('clock.missed.clockedIn', { time: formatDateTime(entry.clockInAt) }),
+    };
+  }
+  const today = getDateOf(now, timeZone);
+  const shift = findTodayShift(shifts, now, today);
+  const noShiftKey = shifts.some(({ date }) => date === today)
+    ? 'clock.card.noMoreShifts'
+    : 'clock.card.noShift';
+  return {
+    state: 'clockedOut',
+    hasShift: shift !== undefined,
+    label: shift ? describeShiftStart(shift, now, t) : t('common.today'),
+    headline: shift ? formatTimeRange(shift.startAt, shift.endAt) : t(noShiftKey),
+    detail: shift ? `${shift.positionName} · ${shift.venueName}` : t('clock.card.noShiftHint'),
+  };
+}

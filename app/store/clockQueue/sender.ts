@@ -1,0 +1,54 @@
+import { AppState } from 'react-native';
+
+import { useConnectivity } from '../connectivity';
+import type { ClockQueue } from './queue';
+import { selectPendingEvents } from './selectors';
+
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+/** The jitter keeps the phones of one venue from retrying together when its Wi-Fi returns. */
+function getRetryDelay(failureCount: number) {
+  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS) * (0.5 + Math.random() / 2);
+}
+
+/**
+ * Flushes `queue` now, after each new event, on reconnect, on foreground and on a backoff timer, until the
+ * returned function is called. `onEventSettled` runs when the server has acknowledged or refused an event.
+ */
+export function startClockSender(queue: ClockQueue, onEventSettled: () => void) {
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let isStopped = false;
+
+  async function flushQueue() {
+    try {
+      await queue.flushEvents();
+      failureCount = 0;
+    } catch {
+      clearTimeout(retryTimer);
+      if (!isStopped) retryTimer = setTimeout(flushQueue, getRetryDelay(failureCount++));
+    }
+  }
+
+  const unsubscribeFromQueue = queue.store.subscribe((state, previous) => {
+    const addedCount = selectPendingEvents(state).length - selectPendingEvents(previous).length;
+    if (addedCount > 0) void flushQueue();
+    if (addedCount < 0) onEventSettled();
+  });
+  const unsubscribeFromConnectivity = useConnectivity.subscribe((state, previous) => {
+    if (state.isOnline && !previous.isOnline) void flushQueue();
+  });
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void flushQueue();
+  });
+  void flushQueue();
+
+  return () => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    unsubscribeFromQueue();
+    unsubscribeFromConnectivity();
+    appStateSubscription.remove();
+  };
+}
