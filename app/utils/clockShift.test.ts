@@ -1,12 +1,20 @@
+import { cornerCafe, harborBar } from '../../dev/fake-api/account';
 import type { Schemas } from '../api/types';
-import { findClockInShifts, findEntryShift, findTodayShift, isClockOutMissed } from './clockShift';
+import {
+  findClockInShifts,
+  findEntryShift,
+  findTodayShift,
+  isClockOutMissed,
+  listClockInVenues,
+  listClockOutInstants,
+} from './clockShift';
 
 const parseInstant = (text: string) => Date.parse(`2026-10-${text.replace(' ', 'T')}:00+02:00`);
 
 function buildShift(start: string, end: string): Schemas['ShiftSummary'] {
   return {
     id: start,
-    venueId: 'harbor',
+    venueId: harborBar.id,
     venueName: 'Harbor Bar',
     positionId: 'bartender',
     positionName: 'Bartender',
@@ -51,7 +59,7 @@ describe('findTodayShift', () => {
 });
 
 describe('findEntryShift', () => {
-  const entry = { venueId: 'harbor', clockInAt: '2026-10-14T11:55:00+02:00' };
+  const entry = { venueId: harborBar.id, clockInAt: '2026-10-14T11:55:00+02:00' };
 
   it('keeps the shift after its end', () => {
     expect(findEntryShift([afternoon], entry, parseInstant('14 18:30'))).toBe(afternoon);
@@ -63,7 +71,7 @@ describe('findEntryShift', () => {
 
   it('ignores shifts at another venue', () => {
     expect(
-      findEntryShift([afternoon], { ...entry, venueId: 'corner' }, parseInstant('14 13:00')),
+      findEntryShift([afternoon], { ...entry, venueId: cornerCafe.id }, parseInstant('14 13:00')),
     ).toBeUndefined();
   });
 });
@@ -74,5 +82,37 @@ describe('isClockOutMissed', () => {
     ['15 10:00', true],
   ])('at %s after an 18:00 clock-in is %s', (now, expected) => {
     expect(isClockOutMissed(evening.startAt, parseInstant(now))).toBe(expected);
+  });
+});
+
+describe('listClockInVenues', () => {
+  it('returns the venue of the current shift', () => {
+    expect(listClockInVenues([cornerCafe, harborBar], [evening], parseInstant('14 17:30'))).toEqual([
+      harborBar,
+    ]);
+  });
+
+  it('returns the active venues without a current shift', () => {
+    const closedVenue = { ...cornerCafe, id: 'closed', active: false };
+
+    expect(
+      listClockInVenues([cornerCafe, harborBar, closedVenue], [evening], parseInstant('14 12:00')),
+    ).toEqual([cornerCafe, harborBar]);
+  });
+});
+
+describe('listClockOutInstants', () => {
+  it.each([
+    ['on the same day', '2026-10-14T17:56:20+02:00', '23:07', ['2026-10-14T21:07:00.000Z']],
+    ['on the next day', '2026-10-14T17:56:20+02:00', '02:00', ['2026-10-15T00:00:00.000Z']],
+    [
+      'twice when DST ends',
+      '2026-10-24T20:00:00+02:00',
+      '02:30',
+      ['2026-10-25T00:30:00.000Z', '2026-10-25T01:30:00.000Z'],
+    ],
+    ['never when DST starts', '2026-03-28T20:00:00+01:00', '02:30', []],
+  ])('finds a time that occurs %s', (_condition, clockInAt, timeOfDay, expected) => {
+    expect(listClockOutInstants(clockInAt, timeOfDay, 'Europe/Berlin')).toEqual(expected);
   });
 });

@@ -106,7 +106,8 @@ export function useClockFlow(shifts: Schemas['ShiftSummary'][]) {
 
   function startClockIn() {
     const candidates = listClockInVenues(venues, shifts, Date.now());
-    if (candidates.length === 1) void runAction({ type: 'clockIn', venue: candidates[0] });
+    const onlyVenue = candidates.length === 1 ? candidates[0] : undefined;
+    if (onlyVenue) void runAction({ type: 'clockIn', venue: onlyVenue });
     else showStep({ type: 'venueChoice', venues: candidates });
   }
 
