@@ -1,0 +1,88 @@
+import { View } from 'react-native';
+
+import { Avatar } from '../../../../components/Avatar';
+import { Badge } from '../../../../components/Badge';
+import { Card, ListCard } from '../../../../components/Card';
+import { Icon } from '../../../../components/Icon';
+import { ListRow } from '../../../../components/ListRow';
+import { ScrollContent } from '../../../../components/ScrollContent';
+import { SectionHeader } from '../../../../components/SectionHeader';
+import { Text } from '../../../../components/Text';
+import { useFormatter } from '../../../../hooks/useFormatter';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { joinDetails } from '../../../../utils/text';
+import { countHeadsByPosition, type ScheduleRow } from '../scheduleRows';
+import { getShiftKey, type Shift } from '../scheduleWeek';
+import { describeAbsences, formatHours } from '../shiftText';
+import type { CellActions } from '../useCellActions';
+import { ShiftRow } from './ShiftRow';
+
+interface Props {
+  date: string;
+  rows: ScheduleRow[];
+  cellActions: CellActions;
+  onPressShift: (shift: Shift) => void;
+  onShowWeek: () => void;
+}
+
+/** One day's shifts by time. Tapping someone without a shift works like tapping their grid cell. */
+export function DayView({ date, rows, cellActions, onPressShift, onShowWeek }: Props) {
+  const t = useTranslation();
+  const formatter = useFormatter();
+  const entries = rows.flatMap((row) =>
+    row.cells.filter((cell) => cell.date === date).map((cell) => ({ row, cell })),
+  );
+  const shifts = entries
+    .flatMap(({ cell }) => cell.shifts)
+    .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
+  const unscheduledEntries = entries.flatMap(({ row, cell }) =>
+    row.employee?.isSchedulable && cell.shifts.length === 0 ? [{ row, cell, employee: row.employee }] : [],
+  );
+
+  return (
+    <ScrollContent key={date}>
+      <SectionHeader
+        title={formatter.formatDate(date, 'long')}
+        action={{ label: t('builder.day.showWeek'), onPress: onShowWeek }}
+      />
+      {shifts.length === 0 ? (
+        <Card>
+          <Text color="muted">{t('builder.day.empty')}</Text>
+        </Card>
+      ) : (
+        <>
+          <View className="flex-row flex-wrap gap-2">
+            {countHeadsByPosition(shifts).map(({ positionName, headcount }) => (
+              <Badge key={positionName} tone="primary" label={`${headcount} × ${positionName}`} />
+            ))}
+          </View>
+          <ListCard>
+            {shifts.map((shift) => (
+              <ShiftRow key={getShiftKey(shift)} shift={shift} onPress={() => onPressShift(shift)} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {unscheduledEntries.length > 0 && (
+        <>
+          <SectionHeader title={t('builder.day.notScheduled')} />
+          <ListCard>
+            {unscheduledEntries.map(({ row, cell, employee }) => (
+              <ListRow
+                key={row.id}
+                title={employee.displayName}
+                subtitle={joinDetails(
+                  t('builder.hoursThisWeek', { duration: formatHours(employee.plannedMinutes, t) }),
+                  ...describeAbsences(cell, t, formatter),
+                )}
+                leading={<Avatar name={employee.displayName} />}
+                trailing={<Icon name="add-circle-outline" size={24} color="primary" />}
+                onPress={() => cellActions.pressCell(row, cell)}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,120 @@
+import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import type { Schemas } from '../../../../api/types';
+import { useToast } from '../../../../hooks/useToast';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { addDays, listDates } from '../../../../utils/date';
+import { buildRows, UNASSIGNED_ROW_ID } from '../scheduleRows';
+import { countConflicts, isDraft, type ScheduleWeek } from '../scheduleWeek';
+import { describeCopyExceptions } from '../shiftText';
+import { useBuilderSheets } from '../useBuilderSheets';
+import { useCellActions } from '../useCellActions';
+import { useScheduleEditor } from '../useScheduleEditor';
+import type { ViewSettings } from '../useViewSettings';
+import { BuilderMenu, type MenuAction, type MenuState } from './BuilderMenu';
+import { BuilderSheets } from './BuilderSheets';
+import { BuilderToolbar } from './BuilderToolbar';
+import { CopyReport } from './CopyReport';
+import { DayHeader } from './DayHeader';
+import { DayView } from './DayView';
+import { WeekGrid } from './WeekGrid';
+import { WeekTotals } from './WeekTotals';
+
+interface Props {
+  venue: Schemas['Venue'];
+  /** The Monday's date. */
+  week: string;
+  storedWeek: ScheduleWeek;
+  settings: ViewSettings;
+  menu: MenuState;
+}
+
+export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) {
+  const t = useTranslation();
+  const toast = useToast();
+  const { editor, schedule, canUndo } = useScheduleEditor(venue.id, week, storedWeek);
+  const [sheetState, sheets] = useBuilderSheets();
+  const cellActions = useCellActions(venue, editor, sheets, settings);
+  const dates = useMemo(() => listDates(week, addDays(week, 6)), [week]);
+  const rows = useMemo(
+    () => buildRows(schedule, dates, settings.positionId),
+    [schedule, dates, settings.positionId],
+  );
+  const selectedDate = settings.dayIndex === undefined ? undefined : dates[settings.dayIndex];
+  const drafts = schedule.items.filter(isDraft);
+  const conflictCount = countConflicts(schedule.items);
+
+  const copy = useMutation({
+    mutationFn: editor.copyPreviousWeek,
+    onSuccess: ({ shiftIds: { length: count } }) =>
+      toast.showSuccess(count > 0 ? t('builder.copy.done', { count }) : t('builder.copy.nothing')),
+    onError: toast.showError,
+  });
+
+  function clearDrafts() {
+    editor
+      .deleteDrafts(drafts)
+      .then((count) => toast.showSuccess(t('builder.deleted', { count })), toast.showError);
+  }
+
+  function undoLastChange() {
+    copy.reset();
+    editor.undoLastChange().then(() => toast.showSuccess(t('builder.undone')), toast.showError);
+  }
+
+  const menuActions: MenuAction[] = [
+    { label: t('builder.copy.action'), icon: 'copy-outline', onPress: copy.mutate },
+    {
+      label: t('builder.menu.addUnassigned'),
+      icon: 'people-outline',
+      onPress: () => cellActions.openNewShiftForm({ id: UNASSIGNED_ROW_ID }, selectedDate),
+    },
+  ];
+  if (drafts.length > 0)
+    menuActions.push({ label: t('builder.menu.clearDrafts'), icon: 'trash-outline', onPress: clearDrafts });
+
+  return (
+    <View className="flex-1">
+      <WeekTotals
+        totals={schedule.totals}
+        conflictCount={conflictCount}
+        onPressConflicts={sheets.openConflicts}
+      />
+      <CopyReport message={copy.data && describeCopyExceptions(copy.data, t)} onDismiss={copy.reset} />
+      <DayHeader dates={dates} settings={settings} />
+      {selectedDate ? (
+        <DayView
+          date={selectedDate}
+          rows={rows}
+          cellActions={cellActions}
+          onPressShift={sheets.openDetails}
+          onShowWeek={() => settings.setDayIndex(undefined)}
+        />
+      ) : (
+        <WeekGrid rows={rows} cellActions={cellActions} />
+      )}
+      <BuilderToolbar
+        settings={settings}
+        shiftCount={schedule.items.length}
+        draftCount={drafts.length}
+        isCopying={copy.isPending}
+        onAddCustom={() => cellActions.openNewShiftForm(undefined, selectedDate)}
+        onUndo={canUndo ? undoLastChange : undefined}
+        onCopy={schedule.previousWeekShiftCount > 0 ? copy.mutate : undefined}
+        onPublish={conflictCount > 0 ? sheets.openConflicts : sheets.openPublish}
+      />
+      <BuilderMenu {...menu} week={week} actions={menuActions} />
+      <BuilderSheets
+        state={sheetState}
+        sheets={sheets}
+        cellActions={cellActions}
+        editor={editor}
+        venueId={venue.id}
+        dates={dates}
+        schedule={schedule}
+      />
+    </View>
+  );
+}

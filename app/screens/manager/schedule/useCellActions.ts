@@ -1,0 +1,73 @@
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { useMemo } from 'react';
+
+import type { Schemas } from '../../../api/types';
+import { useProfile } from '../../../context/ProfileContext';
+import { useToast } from '../../../hooks/useToast';
+import type { ScheduleEditor } from './scheduleEditor';
+import { getDefaultPosition, type ScheduleCell, type ScheduleRow } from './scheduleRows';
+import { buildOptimisticDraft } from './scheduleWeek';
+import type { SheetActions } from './useBuilderSheets';
+import type { ViewSettings } from './useViewSettings';
+
+export type CellActions = ReturnType<typeof useCellActions>;
+
+/** Returns what a tap on the schedule does. The result keeps its identity while shifts change, so rows stay memoized. */
+export function useCellActions(
+  venue: Schemas['Venue'],
+  editor: ScheduleEditor,
+  sheets: SheetActions,
+  { template, positionId }: ViewSettings,
+) {
+  const { positions, shiftTemplates, organization } = useProfile();
+  const toast = useToast();
+
+  return useMemo(() => {
+    /** Opens the form for new shifts. Without `row`, the employee is still to be chosen. */
+    function openNewShiftForm(row?: Pick<ScheduleRow, 'id' | 'employee'>, date?: string) {
+      const times = template ?? shiftTemplates[0];
+      sheets.openForm({
+        initialValues: {
+          userId: row?.id ?? '',
+          headcount: 1,
+          dates: date ? [date] : [],
+          startTime: times?.start ?? '09:00',
+          endTime: times?.end ?? '17:00',
+          positionId: getDefaultPosition(positions, row?.employee, positionId)?.id ?? '',
+          note: '',
+        },
+      });
+    }
+
+    function openCell(row: ScheduleRow, { date, shifts }: ScheduleCell) {
+      const [firstShift] = shifts;
+      if (!firstShift) openNewShiftForm(row.employee?.isSchedulable === false ? undefined : row, date);
+      else if (shifts.length === 1) sheets.openDetails(firstShift);
+      else sheets.openCell({ rowId: row.id, date });
+    }
+
+    /** Adds a shift from the selected template. If there is none, or the cell already has it, opens the cell. */
+    function pressCell(row: ScheduleRow, cell: ScheduleCell) {
+      const { employee } = row;
+      const position = getDefaultPosition(positions, employee, positionId);
+      const isTemplatePresent = cell.shifts.some((shift) => shift.templateId === template?.id);
+      if (!template || isTemplatePresent || !employee?.isSchedulable || !position) return openCell(row, cell);
+
+      const draft = buildOptimisticDraft({
+        clientId: randomUUID(),
+        venue,
+        employee,
+        position,
+        template,
+        date: cell.date,
+        timeZone: organization.timezone,
+      });
+      editor.addOptimisticDraft(draft).catch(toast.showError);
+      // Not every device can vibrate.
+      Haptics.selectionAsync().catch(() => undefined);
+    }
+
+    return { openNewShiftForm, openCell, pressCell };
+  }, [venue, editor, sheets, template, positionId, positions, shiftTemplates, organization.timezone, toast]);
+}
