@@ -49,3 +49,9 @@ test('says when the period has not ended', () => {
 test('uses the decimal mark of the language', () => {
   expect(buildHtml({}, 'de')).toContain('<td>40,00</td>');
 });
+
+test('totals the rounded hours that it shows', () => {
+  const row = buildHoursRow({ regularMinutes: 50 });
+
+  expect(buildHtml({ rows: [row, row, row] })).toContain('<td>Total</td><td></td><td>2.49</td>');
+});

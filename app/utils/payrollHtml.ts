@@ -1,6 +1,7 @@
 import type { Schemas } from '../api/types';
 import type { Translate } from '../i18n/translate';
 import { palettes } from '../theme/theme';
+import { getDateOf } from './date';
 import type { Formatter } from './formatter';
 import { joinDetails } from './text';
 
@@ -39,12 +40,18 @@ function buildTableRow(cellTagName: 'th' | 'td', cells: string[]) {
   return `<tr>${cells.map((cell) => buildTextElement(cellTagName, cell)).join('')}</tr>`;
 }
 
+function roundToHundredthsOfHour(minutes: number) {
+  return Math.round((minutes * 100) / 60);
+}
+
 function buildTable({ rows, totals }: Schemas['PayrollSheet'], t: Translate, formatter: Formatter) {
   const hoursFormat = new Intl.NumberFormat(formatter.languageTag, {
     minimumFractionDigits: 2,
     maximumFractionDigits: 2,
   });
-  const formatHours = (minutes: number) => hoursFormat.format(minutes / 60);
+  const formatHours = (minutes: number) => hoursFormat.format(roundToHundredthsOfHour(minutes) / 100);
+  const sumColumn = (getValue: (row: Schemas['HoursRow']) => number) =>
+    rows.reduce((sum, row) => sum + getValue(row), 0);
   const dayOffTypes = ['vacation', 'sick', 'personal'] as const;
   const headings = [
     t('payroll.pdf.employeeNumber'),
@@ -64,14 +71,14 @@ function buildTable({ rows, totals }: Schemas['PayrollSheet'], t: Translate, for
     ...dayOffTypes.map((type) => String(row.daysOff[type])),
     formatter.formatMoney(row.costCents),
   ]);
-  // In tbody, because a printed tfoot repeats on every page.
+  // Each total is the sum of the rounded cells above it. It goes in tbody, because a printed tfoot repeats on every page.
   const totalRow = [
     '',
     t('payroll.total'),
     '',
-    formatHours(totals.regularMinutes),
-    formatHours(totals.overtimeMinutes),
-    ...dayOffTypes.map((type) => String(rows.reduce((sum, row) => sum + row.daysOff[type], 0))),
+    hoursFormat.format(sumColumn((row) => roundToHundredthsOfHour(row.regularMinutes)) / 100),
+    hoursFormat.format(sumColumn((row) => roundToHundredthsOfHour(row.overtimeMinutes)) / 100),
+    ...dayOffTypes.map((type) => String(sumColumn((row) => row.daysOff[type]))),
     formatter.formatMoney(totals.costCents),
   ];
   const bodyRows = [...employeeRows, totalRow].map((cells) => buildTableRow('td', cells));
@@ -86,6 +93,7 @@ export function buildPayrollHtml(sheet: Schemas['PayrollSheet'], t: Translate, f
     lockedThrough &&
     lockedThrough >= sheet.from &&
     t('payroll.lockedThrough', { date: formatFullDate(lockedThrough) });
+  const createdText = `${formatFullDate(getDateOf(sheet.createdAt, formatter.timeZone))}, ${formatter.formatTime(sheet.createdAt)}`;
   const partialNote = t('payroll.export.partial', { date: formatFullDate(sheet.to) });
 
   return `<!DOCTYPE html>
@@ -100,7 +108,7 @@ ${sheet.isPartial ? buildTextElement('p', partialNote, 'notice') : ''}
 ${buildTable(sheet, t, formatter)}
 <footer>
   ${buildTextElement('p', t('payroll.pdf.explanation'))}
-  ${buildTextElement('p', joinDetails(t('payroll.pdf.created', { time: formatter.formatDateTime(sheet.createdAt) }), lockNote))}
+  ${buildTextElement('p', joinDetails(t('payroll.pdf.created', { time: createdText }), lockNote))}
 </footer>
 </body>
 </html>`;
