@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import tokens from './app/theme/tokens.json';
 
+const translatedLocales = ['es', 'fr', 'de', 'it', 'pt', 'pl', 'el'];
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
@@ -13,16 +14,20 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  // The permission texts below, translated.
+  locales: Object.fromEntries(translatedLocales.map((locale) => [locale, `./assets/locales/${locale}.json`])),
   ios: { bundleIdentifier: 'app.tapshift', config: { usesNonExemptEncryption: false } },
   android: {
     package: 'app.tapshift',
+    // Without it, Android 12 and later may delay a reminder.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: tokens.light.action },
   },
   extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
   plugins: [
     'expo-font',
     'expo-image',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', ...translatedLocales] }],
     'expo-notifications',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],

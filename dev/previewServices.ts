@@ -1,3 +1,5 @@
+import { WebSocketLiveConnection } from '../app/services/liveConnection';
+import { createLivePushGateway } from '../app/services/pushGateway';
 import type { Services } from '../app/services/types';
 import { createStandIns } from './stand-ins';
 import { LocationStandIn, parseLocationScenario } from './stand-ins/location';
@@ -9,8 +11,13 @@ import { LocationStandIn, parseLocationScenario } from './stand-ins/location';
 export function createPreviewServices(): Services {
   const { hostname, search } = window.location;
   const query = new URLSearchParams(search);
+  const apiUrl = query.get('apiUrl') ?? `http://${hostname}:8080`;
+  // A browser has WebSockets, so the preview uses the real live connection and push gateway.
+  const liveConnection = new WebSocketLiveConnection(apiUrl);
   return {
-    ...createStandIns(query.get('apiUrl') ?? `http://${hostname}:8080`),
+    ...createStandIns(apiUrl),
+    liveConnection,
+    pushGateway: createLivePushGateway(liveConnection),
     location: new LocationStandIn(parseLocationScenario(query.get('location') ?? 'atVenue')),
   };
 }

@@ -3,6 +3,7 @@ import type { TextInputProps } from 'react-native';
 
 import type { DocumentExporter } from './documentExporter';
 import type { Schemas } from '../api/types';
+import type { NotificationServices } from './notificationTypes';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -38,7 +39,7 @@ export interface GeofenceMapProps {
 }
 
 /** What the app needs from the device and that the browser preview or a test must replace. */
-export interface Services {
+export interface Services extends NotificationServices {
   apiUrl: string;
   secureStorage: SecureStorage;
   documentExporter: DocumentExporter;

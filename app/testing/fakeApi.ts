@@ -1,5 +1,6 @@
 import { addAccountRoutes, buildProfile } from '../../dev/fake-api/account';
 import { FakeApi } from '../../dev/fake-api/FakeApi';
+import { addNotificationRoutes } from '../../dev/fake-api/notifications';
 import type { Schemas } from '../api/types';
 
 const runningApis: FakeApi[] = [];
@@ -10,6 +11,7 @@ afterEach(() => Promise.all(runningApis.splice(0).map((fakeApi) => fakeApi.stop(
 export async function startFakeApi(profile: Partial<Schemas['Profile']> = {}) {
   const fakeApi = new FakeApi();
   addAccountRoutes(fakeApi, buildProfile(profile));
+  addNotificationRoutes(fakeApi);
   await fakeApi.start();
   runningApis.push(fakeApi);
   return fakeApi;

@@ -5,12 +5,14 @@ import type { Services } from '../../app/services/types';
 import { browserDocumentExporter } from './browserDocumentExporter';
 import { LocationStandIn } from './location';
 import { SketchedGeofenceMap } from './SketchedGeofenceMap';
+import { createNotificationStandIns } from './notifications';
 import { TypedTimePicker } from './TypedTimePicker';
 
 /** The services that the browser preview and the screen tests share. */
 export function createStandIns(apiUrl: string) {
   return {
     apiUrl,
+    ...createNotificationStandIns(),
     secureStorage: AsyncStorage,
     documentExporter: browserDocumentExporter,
     location: new LocationStandIn(),

@@ -2,6 +2,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { NotificationSettingsSection } from './components/NotificationSettingsSection';
 import { ProfileSummary } from './components/ProfileSummary';
 import { SettingsSection } from './components/SettingsSection';
 import { SignOutButton } from './components/SignOutButton';
@@ -13,6 +14,7 @@ export function ProfileScreen() {
       <ScrollContent>
         <ProfileSummary />
         <SettingsSection />
+        <NotificationSettingsSection />
         <SignOutButton />
       </ScrollContent>
     </Screen>
