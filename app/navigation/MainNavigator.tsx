@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
 import { EmployeeHoursScreen } from '../screens/manager/employee-hours/EmployeeHoursScreen';
+import { FinanceComparisonScreen } from '../screens/manager/finance/FinanceComparisonScreen';
 import { FinanceScreen } from '../screens/manager/finance/FinanceScreen';
 import { ManualEntryFormScreen } from '../screens/manager/manual-entry/ManualEntryFormScreen';
 import { RecordAbsenceScreen } from '../screens/manager/record-absence/RecordAbsenceScreen';
@@ -49,6 +50,7 @@ export function MainNavigator() {
         <Stack.Screen name="MyHours" component={MyHoursScreen} />
         <Stack.Screen name="EmployeeHours" component={EmployeeHoursScreen} />
         <Stack.Screen name="Finance" component={FinanceScreen} />
+        <Stack.Screen name="FinanceComparison" component={FinanceComparisonScreen} />
         <Stack.Screen name="ReportIssue" component={ReportScreen} />
         <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
         <Stack.Screen name="ShiftTransferDetail" component={ShiftTransferDetailScreen} />

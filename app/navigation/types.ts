@@ -50,6 +50,7 @@ export type MainParamList = {
   EmployeeHours: { userId: string; userName: string; from: string; to: string; venueId?: string };
 
   Finance: { date?: string } | undefined;
+  FinanceComparison: undefined;
   ReportIssue: undefined;
   ReportDetail: { reportId: string };
 

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+
+import type { Schemas } from '../../../../api/types';
+import { Badge } from '../../../../components/Badge';
+import { Card } from '../../../../components/Card';
+import { Text } from '../../../../components/Text';
+import { useFormatter } from '../../../../hooks/useFormatter';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { joinDetails } from '../../../../utils/text';
+import { FigureLine } from './FigureLine';
+
+interface Props {
+  venue: Schemas['VenueFinance'];
+  /** The profit or loss that fills the bar. */
+  largestProfitCents: number;
+}
+
+export function VenueFinanceCard({ venue: { venueName, totals }, largestProfitCents }: Props) {
+  const t = useTranslation();
+  const { formatMoney, formatPercent } = useFormatter();
+  const { revenueCents, expensesCents, profitCents, laborCostCents, missingDayCount } = totals;
+  const laborShare = revenueCents > 0 && formatPercent(laborCostCents / revenueCents);
+
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text role="heading" variant="heading" className="shrink">
+          {venueName}
+        </Text>
+        {missingDayCount > 0 && (
+          <Badge tone="warning" label={t('finance.comparison.missingDays', { count: missingDayCount })} />
+        )}
+      </View>
+      <View className="h-1.5 rounded-full bg-border">
+        <View
+          className={`h-1.5 rounded-full ${profitCents < 0 ? 'bg-danger' : 'bg-success'}`}
+          style={{ width: `${(100 * Math.abs(profitCents)) / largestProfitCents}%` }}
+        />
+      </View>
+      <View className="gap-1.5">
+        <FigureLine label={t('finance.revenue')} value={formatMoney(revenueCents)} />
+        <FigureLine label={t('finance.expenses')} value={formatMoney(0 - expensesCents)} />
+        <FigureLine isStrong label={t('finance.profit')} value={formatMoney(profitCents)} />
+        <FigureLine
+          label={joinDetails(t('finance.labor'), laborShare)}
+          value={formatMoney(0 - laborCostCents)}
+        />
+        <FigureLine
+          isStrong
+          label={t('finance.afterLabor')}
+          value={formatMoney(profitCents - laborCostCents)}
+        />
+      </View>
+    </Card>
+  );
+}
