@@ -3,6 +3,7 @@ import { useLiveUpdates } from './hooks/useLiveUpdates';
 import { useLocaleSync } from './hooks/useLocaleSync';
 import { usePushNotifications } from './hooks/usePushNotifications';
 import { useReminders } from './hooks/useReminders';
+import { useReportSync } from './hooks/useReportSync';
 
 /** Runs the hooks that work for as long as a user is signed in, whatever the screen. */
 export function BackgroundTasks() {
@@ -11,5 +12,6 @@ export function BackgroundTasks() {
   useReminders();
   useLocaleSync();
   useClockSync();
+  useReportSync();
   return null;
 }

@@ -1,5 +1,6 @@
 import { WebSocketLiveConnection } from '../app/services/liveConnection';
 import { createLivePushGateway } from '../app/services/pushGateway';
+import { nativePhotoPicker } from '../app/services/photoPicker';
 import type { Services } from '../app/services/types';
 import { createStandIns } from './stand-ins';
 import { LocationStandIn, parseLocationScenario } from './stand-ins/location';
@@ -19,5 +20,7 @@ export function createPreviewServices(): Services {
     liveConnection,
     pushGateway: createLivePushGateway(liveConnection),
     location: new LocationStandIn(parseLocationScenario(query.get('location') ?? 'atVenue')),
+    // In a browser, Expo's picker opens a file chooser and resizes on a canvas.
+    photoPicker: nativePhotoPicker,
   };
 }

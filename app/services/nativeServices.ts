@@ -7,6 +7,8 @@ import { WebSocketLiveConnection } from './liveConnection';
 import { NativeTimePicker } from './NativeTimePicker';
 import { createLivePushGateway } from './pushGateway';
 import { createNativeReminderScheduler } from './reminderScheduler';
+import { nativePhotoPicker } from './photoPicker';
+import { nativePhotoStorage } from './photoStorage';
 import { nativeSecureStorage } from './secureStorage';
 import type { Services } from './types';
 
@@ -21,6 +23,8 @@ export function createNativeServices(apiUrl: string): Services {
     documentExporter: nativeDocumentExporter,
     location: nativeLocation,
     GeofenceMap: NativeGeofenceMap,
+    photoPicker: nativePhotoPicker,
+    photoStorage: nativePhotoStorage,
     TimePicker: NativeTimePicker,
     SheetTextInput: BottomSheetTextInput,
   };

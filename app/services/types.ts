@@ -11,6 +11,25 @@ export interface SecureStorage {
   removeItem(key: string): Promise<void>;
 }
 
+/** Photos are the URIs of compressed JPEG files in a cache. The list is empty if the user cancels. */
+export interface PhotoPicker {
+  /** `undetermined` means that the system would still show its prompt. */
+  getCameraPermission(): Promise<'granted' | 'undetermined' | 'denied'>;
+  requestCameraPermission(): Promise<boolean>;
+  takePhoto(): Promise<string[]>;
+  /** Opens the system's photo picker, which needs no permission. */
+  choosePhotos(limit: number): Promise<string[]>;
+}
+
+/** Keeps the photos of queued reports, because the system may purge the picker's cache. */
+export interface PhotoStorage {
+  /** Copies a photo and returns its key. */
+  savePhoto(uri: string): Promise<string>;
+  getPhotoUri(key: string): string;
+  appendPhoto(form: FormData, fieldName: string, key: string): Promise<void>;
+  deletePhoto(key: string): Promise<void>;
+}
+
 export interface TimePickerProps {
   isOpen: boolean;
   title: string;
@@ -46,6 +65,8 @@ export interface Services extends NotificationServices {
   location: LocationService;
   /** Fills its parent with the venue's point and geofence circle. */
   GeofenceMap: ComponentType<GeofenceMapProps>;
+  photoPicker: PhotoPicker;
+  photoStorage: PhotoStorage;
   TimePicker: ComponentType<TimePickerProps>;
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;

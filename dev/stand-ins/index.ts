@@ -6,6 +6,7 @@ import { browserDocumentExporter } from './browserDocumentExporter';
 import { LocationStandIn } from './location';
 import { SketchedGeofenceMap } from './SketchedGeofenceMap';
 import { createNotificationStandIns } from './notifications';
+import { cannedPhotoPicker, dataUriPhotoStorage } from './photos';
 import { TypedTimePicker } from './TypedTimePicker';
 
 /** The services that the browser preview and the screen tests share. */
@@ -17,6 +18,8 @@ export function createStandIns(apiUrl: string) {
     documentExporter: browserDocumentExporter,
     location: new LocationStandIn(),
     GeofenceMap: SketchedGeofenceMap,
+    photoPicker: cannedPhotoPicker,
+    photoStorage: dataUriPhotoStorage,
     TimePicker: TypedTimePicker,
     SheetTextInput: TextInput,
   } satisfies Services;

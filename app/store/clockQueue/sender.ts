@@ -1,16 +1,9 @@
 import { AppState } from 'react-native';
 
+import { getRetryDelay } from '../../utils/backoff';
 import { useConnectivity } from '../connectivity';
 import type { ClockQueue } from './queue';
 import { selectPendingEvents } from './selectors';
-
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 60_000;
-
-/** The jitter keeps the phones of one venue from retrying together when its Wi-Fi returns. */
-function getRetryDelay(failureCount: number) {
-  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS) * (0.5 + Math.random() / 2);
-}
 
 /**
  * Flushes `queue` now, after each new event, on reconnect, on foreground and on a backoff timer, until the

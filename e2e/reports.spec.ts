@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+
+import { API_URL } from './support/environment';
+import { callApi, expect, openTab, test } from './support/fixtures';
+import { attachPhotos } from './support/reports';
+
+const TITLE = 'Glass washer is leaking';
+
+async function fillReport(page: Page) {
+  await openTab(page, 'Report');
+  await page.getByRole('radio', { name: 'Damage' }).click();
+  await page.getByLabel('Title').fill(TITLE);
+}
+
+test('a damage report with two photos is open, has its resized photos and notifies the manager', async ({
+  openApp,
+  organization,
+}) => {
+  const page = await openApp(organization.accounts.staff);
+  await fillReport(page);
+  await attachPhotos(page, [
+    [2000, 1000],
+    [600, 800],
+  ]);
+
+  await page.getByRole('button', { name: 'Send to managers' }).click();
+
+  await page.getByRole('button', { name: new RegExp(`${TITLE}.*Open`) }).click();
+  await expect(page.getByRole('button', { name: 'Photo 1 of 2' }).locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    1600,
+  );
+  await expect(page.getByRole('button', { name: 'Photo 2 of 2' }).locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    600,
+  );
+  const notifications = await callApi(organization.accounts.manager, 'GET', '/notifications');
+  expect(notifications.items).toMatchObject([{ title: 'Damage at Harbor Bar', body: `Ana Ruiz: ${TITLE}` }]);
+});
+
+test('a report whose response is lost is stored once after a restart', async ({ openApp, organization }) => {
+  const page = await openApp(organization.accounts.staff);
+  await fillReport(page);
+  await page.route(`${API_URL}/reports`, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  const failedUpload = page.waitForEvent(
+    'requestfailed',
+    (request) => request.url() === `${API_URL}/reports`,
+  );
+  await page.getByRole('button', { name: 'Send to managers' }).click();
+  await failedUpload;
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.reload();
+
+  await expect(page.getByText('Report sent')).toBeVisible();
+  expect((await callApi(organization.accounts.manager, 'GET', '/reports')).items).toHaveLength(1);
+});
+
+test('a report resolved from the inbox shows its note to the reporter', async ({
+  openApp,
+  demoOrganization,
+}) => {
+  const managerPage = await openApp(demoOrganization.accounts.manager);
+  await openTab(managerPage, 'Inbox');
+  await managerPage.getByRole('button', { name: /Ice machine is leaking/ }).click();
+  await managerPage.getByRole('button', { name: 'Resolve', exact: true }).click();
+  await managerPage.getByLabel('Note (optional)').fill('Hose replaced.');
+  await managerPage.getByRole('button', { name: 'Save' }).click();
+  await expect(managerPage.getByRole('button', { name: 'Reopen' })).toBeVisible();
+
+  const staffPage = await openApp(demoOrganization.accounts.staff);
+  await openTab(staffPage, 'Report');
+  await staffPage.getByRole('tab', { name: 'My reports' }).click();
+
+  await expect(
+    staffPage.getByRole('button', { name: /Ice machine is leaking.*Hose replaced.*Resolved/ }),
+  ).toBeVisible();
+});
