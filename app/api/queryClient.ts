@@ -1,4 +1,4 @@
-import { QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { QueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
 import { isRefusal } from './errors';
 import type { Schemas } from './types';
@@ -35,8 +35,22 @@ export function createQueryClient() {
   });
 }
 
+/** The queries that a topic invalidates although their keys start with another topic. */
+const dependentQueryKeys: Partial<Record<Topic, QueryKey[]>> = {
+  schedule: [
+    ['timeEntries', 'liveBoard'],
+    ['timeEntries', 'pendingActions'],
+  ],
+  dayOffs: [
+    ['timeEntries', 'liveBoard'],
+    ['timeEntries', 'pendingActions'],
+  ],
+  reports: [['timeEntries', 'pendingActions']],
+};
+
 export async function invalidateTopics(queryClient: QueryClient, topics: readonly Topic[]) {
-  await Promise.all(topics.map((topic) => queryClient.invalidateQueries({ queryKey: [topic] })));
+  const queryKeys = topics.flatMap((topic): QueryKey[] => [[topic], ...(dependentQueryKeys[topic] ?? [])]);
+  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
 /** True until the first attempt succeeds or fails. For a control that must not wait for the retries. */

@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 
 import { EmployeeHoursScreen } from '../screens/manager/employee-hours/EmployeeHoursScreen';
 import { FinanceComparisonScreen } from '../screens/manager/finance/FinanceComparisonScreen';
+import { TimeEntryCorrectionScreen } from '../screens/manager/entry-correction/TimeEntryCorrectionScreen';
 import { FinanceScreen } from '../screens/manager/finance/FinanceScreen';
 import { ManualEntryFormScreen } from '../screens/manager/manual-entry/ManualEntryFormScreen';
 import { RecordAbsenceScreen } from '../screens/manager/record-absence/RecordAbsenceScreen';
@@ -9,6 +10,7 @@ import { TimeReviewScreen } from '../screens/manager/time-review/TimeReviewScree
 import { ChangePasswordScreen } from '../screens/shared/change-password/ChangePasswordScreen';
 import { CorrectionRequestDetailScreen } from '../screens/shared/correction-request/CorrectionRequestDetailScreen';
 import { CorrectionRequestFormScreen } from '../screens/shared/correction-request/CorrectionRequestFormScreen';
+import { MyCorrectionRequestsScreen } from '../screens/shared/correction-request/MyCorrectionRequestsScreen';
 import { DayOffDetailScreen } from '../screens/shared/day-off-detail/DayOffDetailScreen';
 import { NotificationsScreen } from '../screens/shared/notifications/NotificationsScreen';
 import { ProfileScreen } from '../screens/shared/profile/ProfileScreen';
@@ -46,6 +48,8 @@ export function MainNavigator() {
         <Stack.Screen name="CorrectionRequestForm" component={CorrectionRequestFormScreen} />
         <Stack.Screen name="CorrectionRequestDetail" component={CorrectionRequestDetailScreen} />
         <Stack.Screen name="ManualEntryForm" component={ManualEntryFormScreen} />
+        <Stack.Screen name="TimeEntryCorrection" component={TimeEntryCorrectionScreen} />
+        <Stack.Screen name="MyCorrectionRequests" component={MyCorrectionRequestsScreen} />
         <Stack.Screen name="TimeReview" component={TimeReviewScreen} />
         <Stack.Screen name="MyHours" component={MyHoursScreen} />
         <Stack.Screen name="EmployeeHours" component={EmployeeHoursScreen} />

@@ -44,7 +44,9 @@ export type MainParamList = {
     | undefined;
   CorrectionRequestDetail: { requestId: string };
   ManualEntryForm: { userId?: string; venueId?: string; date?: string } | undefined;
-  TimeReview: undefined;
+  TimeEntryCorrection: { entryId: string };
+  MyCorrectionRequests: undefined;
+  TimeReview: { section: 'flagged' | 'requests' } | undefined;
 
   MyHours: undefined;
   EmployeeHours: { userId: string; userName: string; from: string; to: string; venueId?: string };

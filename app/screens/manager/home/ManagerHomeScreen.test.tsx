@@ -1,0 +1,75 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildCorrectionRequest,
+  buildLiveBoard,
+  lateShift,
+  noPendingActions,
+  workingEntry,
+} from '../../../../dev/fake-api/timeReview';
+import type { Schemas } from '../../../api/types';
+import { startFakeApi } from '../../../testing/fakeApi';
+import { renderApp } from '../../../testing/renderApp';
+
+const enteredDayTotals: Schemas['FinanceTotals'] = {
+  enteredDayCount: 1,
+  missingDayCount: 0,
+  revenueCents: 120_000,
+  expensesCents: 45_000,
+  profitCents: 75_000,
+  laborCostCents: 32_400,
+};
+
+const startManagerApi = () => startFakeApi({ id: 'manager-1', role: 'manager' });
+
+test('counts who is in and names who is late', async () => {
+  const fakeApi = await startManagerApi();
+  fakeApi.on('get', '/live-board', () => buildLiveBoard({ working: [workingEntry], missing: [lateShift] }));
+
+  await renderApp(fakeApi);
+
+  expect(await screen.findByText('1 of 2 clocked in')).toBeOnTheScreen();
+  expect(screen.getByText('Filip S. is 14 min late')).toBeOnTheScreen();
+});
+
+test('does not count an overdue entry as present', async () => {
+  const fakeApi = await startManagerApi();
+  fakeApi.on('get', '/live-board', () => buildLiveBoard({ working: [{ ...workingEntry, isOverdue: true }] }));
+
+  await renderApp(fakeApi);
+
+  expect(await screen.findByText('Nobody clocked in')).toBeOnTheScreen();
+});
+
+test('shows yesterday’s profit and labor share', async () => {
+  const fakeApi = await startManagerApi();
+  fakeApi.on('get', '/finance', () => ({ items: [], totals: enteredDayTotals }));
+
+  await renderApp(fakeApi);
+
+  expect(await screen.findByText('€750.00')).toBeOnTheScreen();
+  expect(screen.getByText('27%')).toBeOnTheScreen();
+});
+
+test('asks for yesterday’s figures when they are not entered', async () => {
+  const fakeApi = await startManagerApi();
+  fakeApi.on('get', '/finance', () => ({ items: [], totals: { ...enteredDayTotals, enteredDayCount: 0 } }));
+
+  await renderApp(fakeApi);
+
+  expect(await screen.findByText('Enter yesterday’s figures')).toBeOnTheScreen();
+});
+
+test('opens the pending correction requests from their row', async () => {
+  const fakeApi = await startManagerApi();
+  fakeApi.on('get', '/pending-actions', () => ({
+    ...noPendingActions,
+    corrections: { count: 1, userNames: ['Ana Ruiz'] },
+  }));
+  fakeApi.on('get', '/correction-requests', () => ({ items: [buildCorrectionRequest()] }));
+  await renderApp(fakeApi);
+
+  fireEvent.press(await screen.findByRole('button', { name: /1 correction request/ }));
+
+  expect(await screen.findByText('I helped with the delivery')).toBeOnTheScreen();
+});

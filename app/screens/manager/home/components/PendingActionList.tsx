@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Schemas } from '../../../../api/types';
+import { ListCard } from '../../../../components/Card';
+import { IconCircle } from '../../../../components/IconCircle';
+import { ListRow } from '../../../../components/ListRow';
+import { Text } from '../../../../components/Text';
+import { useFormatter } from '../../../../hooks/useFormatter';
+import { useToday } from '../../../../hooks/useNow';
+import { useVenueFilter } from '../../../../hooks/useSelectedVenue';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { updatePreferences } from '../../../../store/preferences';
+import { countDays, getDateOf } from '../../../../utils/date';
+import { abbreviateName, joinDetails } from '../../../../utils/text';
+
+/** For a longer period, a weekday's name would be ambiguous. */
+const WEEKDAY_NAME_DAY_COUNT = 7;
+
+export function PendingActionList({ actions }: { actions: Schemas['PendingActions'] }) {
+  const { dayOffs, reports, flaggedEntries, corrections, unpublishedWeeks } = actions;
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const showsVenue = useVenueFilter() === undefined;
+  const { formatDate, timeZone } = useFormatter();
+  const totalCount =
+    dayOffs.count + reports.count + flaggedEntries.count + corrections.count + unpublishedWeeks.length;
+
+  function formatOldestRequest(createdAt: string) {
+    const date = getDateOf(createdAt, timeZone);
+    if (date === today) return t('timeReview.home.sentToday');
+    const style = countDays(date, today) <= WEEKDAY_NAME_DAY_COUNT ? 'weekday' : 'dayMonth';
+    return t('timeReview.home.oldest', { day: formatDate(date, style) });
+  }
+
+  function openSchedule({ venueId, week }: Schemas['UnpublishedWeek']) {
+    void updatePreferences({ selectedVenueId: venueId });
+    navigation.navigate('Tabs', { screen: 'Schedule', params: { week } });
+  }
+
+  return (
+    <ListCard>
+      {totalCount === 0 && (
+        <ListRow
+          leading={<IconCircle icon="checkmark-done" tone="success" />}
+          title={t('timeReview.home.nothingPending')}
+          subtitle={t('timeReview.home.nothingPendingHint')}
+        />
+      )}
+      {dayOffs.count > 0 && (
+        <ListRow
+          leading={<IconCircle icon="sunny-outline" tone="warning" />}
+          title={t('timeReview.home.dayOffs', { count: dayOffs.count })}
+          subtitle={dayOffs.oldestCreatedAt && formatOldestRequest(dayOffs.oldestCreatedAt)}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Inbox', params: { section: 'requests' } })}
+        />
+      )}
+      {reports.count > 0 && (
+        <ListRow
+          leading={<IconCircle icon="cube-outline" tone="danger" />}
+          title={t('timeReview.home.reports', { count: reports.count })}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Inbox', params: { section: 'reports' } })}
+        >
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {reports.titles.join(', ')}
+          </Text>
+        </ListRow>
+      )}
+      {flaggedEntries.count > 0 && (
+        <ListRow
+          leading={<IconCircle icon="time-outline" />}
+          title={t('timeReview.home.flaggedEntries', { count: flaggedEntries.count })}
+          subtitle={joinDetails(...flaggedEntries.flags.map((flag) => t(`timeReview.flag.${flag}`)))}
+          onPress={() => navigation.navigate('TimeReview', { section: 'flagged' })}
+        />
+      )}
+      {corrections.count > 0 && (
+        <ListRow
+          leading={<IconCircle icon="create-outline" tone="teal" />}
+          title={t('timeReview.home.corrections', { count: corrections.count })}
+          subtitle={corrections.userNames.map(abbreviateName).join(', ')}
+          onPress={() => navigation.navigate('TimeReview', { section: 'requests' })}
+        />
+      )}
+      {unpublishedWeeks.map((week) => (
+        <ListRow
+          key={week.venueId}
+          leading={<IconCircle icon="calendar-outline" tone="violet" />}
+          title={t('timeReview.home.unpublished')}
+          subtitle={joinDetails(
+            week.draftCount > 0
+              ? t('timeReview.home.drafts', { count: week.draftCount })
+              : t('timeReview.home.noShifts'),
+            showsVenue && week.venueName,
+          )}
+          onPress={() => openSchedule(week)}
+        />
+      ))}
+    </ListCard>
+  );
+}

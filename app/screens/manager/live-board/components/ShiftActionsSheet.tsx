@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Schemas } from '../../../../api/types';
+import { OptionSheet, type Option } from '../../../../components/OptionSheet';
+import { useProfile } from '../../../../context/ProfileContext';
+import { useFormatter } from '../../../../hooks/useFormatter';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import { updatePreferences } from '../../../../store/preferences';
+import { getDateOf, getWeekStart } from '../../../../utils/date';
+
+interface Props {
+  shift: Schemas['LiveBoardShift'];
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** What a manager can do about someone who has not clocked in. */
+export function ShiftActionsSheet({ shift, isOpen, onClose }: Props) {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const { timeZone } = useFormatter();
+  const profile = useProfile();
+  const { userId, venueId } = shift;
+  const date = getDateOf(shift.startAt, timeZone);
+  const canDecide = profile.role === 'owner' || profile.id !== userId;
+
+  const actions = {
+    openSchedule: () => {
+      void updatePreferences({ selectedVenueId: venueId });
+      navigation.navigate('Tabs', { screen: 'Schedule', params: { week: getWeekStart(date) } });
+    },
+    recordAbsence: () => navigation.navigate('RecordAbsence', { userId }),
+    addEntry: () => navigation.navigate('ManualEntryForm', { userId, venueId, date }),
+  };
+  const options: Option<keyof typeof actions>[] = [
+    { value: 'openSchedule', icon: 'calendar-outline', label: t('timeReview.board.openSchedule') },
+  ];
+  if (canDecide && !shift.hasDayOff) {
+    options.push({
+      value: 'recordAbsence',
+      icon: 'medkit-outline',
+      label: t('timeReview.board.recordAbsence'),
+    });
+  }
+  if (canDecide && shift.lateMinutes > 0) {
+    options.push({ value: 'addEntry', icon: 'time-outline', label: t('timeReview.manual.title') });
+  }
+
+  return (
+    <OptionSheet
+      isOpen={isOpen}
+      title={shift.userName}
+      options={options}
+      onSelect={(action) => actions[action]()}
+      onClose={onClose}
+    />
+  );
+}

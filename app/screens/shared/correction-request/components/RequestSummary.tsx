@@ -1,0 +1,120 @@
+import { View } from 'react-native';
+
+import type { Schemas } from '../../../../api/types';
+import { Avatar } from '../../../../components/Avatar';
+import { Card } from '../../../../components/Card';
+import { Columns } from '../../../../components/Columns';
+import { Text } from '../../../../components/Text';
+import { useFormatter } from '../../../../hooks/useFormatter';
+import { useTranslation } from '../../../../i18n/useTranslation';
+import type { ColorName } from '../../../../theme/theme';
+import { countMinutes } from '../../../../utils/date';
+import { formatDuration } from '../../../../utils/formatter';
+import { joinDetails } from '../../../../utils/text';
+import { Remark } from '../../time-entry/components/Remark';
+import { CorrectionStatusBadge } from './CorrectionStatusBadge';
+
+/** The requested times. While the request is pending, the recorded times and the difference stand beside them. */
+export function RequestSummary({
+  detail: { request, entry },
+}: {
+  detail: Schemas['CorrectionRequestDetail'];
+}) {
+  const t = useTranslation();
+  const { formatDateTime } = useFormatter();
+  const isPending = request.status === 'pending';
+  const recordedEntry = entry?.status === 'voided' ? undefined : entry;
+  const recordedMinutes = recordedEntry?.clockOutAt
+    ? countMinutes(recordedEntry.clockInAt, recordedEntry.clockOutAt)
+    : 0;
+  const addedMinutes = countMinutes(request.clockInAt, request.clockOutAt) - recordedMinutes;
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <Avatar name={request.userName} />
+        <View className="flex-1">
+          <Text variant="label">{request.userName}</Text>
+          <Text variant="caption" color="muted">
+            {request.venueName}
+          </Text>
+        </View>
+        <CorrectionStatusBadge status={request.status} />
+      </View>
+      <View className="h-px bg-border" />
+      <Columns>
+        {isPending && (
+          <TimesSummary label={t('timeReview.request.recorded')} times={recordedEntry} color="muted" />
+        )}
+        <TimesSummary label={t('timeReview.request.requested')} times={request} color="text" />
+      </Columns>
+      {isPending && (
+        <View accessible className="flex-row items-center gap-3 rounded-xl bg-primaryTint px-3.5 py-3">
+          <Text variant="label" color="primary" className="flex-1">
+            {t('timeReview.request.difference')}
+          </Text>
+          <Text variant="heading" color="primary" tabular>
+            {(addedMinutes < 0 ? '−' : '+') + formatDuration(Math.abs(addedMinutes))}
+          </Text>
+        </View>
+      )}
+      <View>
+        <Text variant="captionStrong" color="muted">
+          {joinDetails(t('timeReview.reason'), formatDateTime(request.createdAt))}
+        </Text>
+        <Remark text={request.reason} />
+      </View>
+      {request.decidedAt ? (
+        <View>
+          <Text variant="captionStrong" color="muted">
+            {joinDetails(
+              t(`timeReview.requestStatus.${request.status}`),
+              request.decidedByName,
+              formatDateTime(request.decidedAt),
+            )}
+          </Text>
+          {request.comment ? <Remark text={request.comment} /> : null}
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+interface TimesSummaryProps {
+  label: string;
+  times: { workDate: string; clockInAt: string; clockOutAt?: string } | undefined;
+  color: ColorName;
+}
+
+function TimesSummary({ label, times, color }: TimesSummaryProps) {
+  const t = useTranslation();
+  const { formatDate, formatTime, formatTimeRange } = useFormatter();
+
+  function formatHeadline() {
+    if (!times) return t('timeReview.request.noEntry');
+    if (!times.clockOutAt) return t('timeReview.inAt', { time: formatTime(times.clockInAt) });
+    return formatTimeRange(times.clockInAt, times.clockOutAt);
+  }
+
+  return (
+    <View accessible className="gap-0.5">
+      <Text variant="captionStrong" color="muted">
+        {label}
+      </Text>
+      <Text variant="heading" color={color} tabular>
+        {formatHeadline()}
+      </Text>
+      {times && (
+        <Text variant="caption" color="muted">
+          {joinDetails(
+            formatDate(times.workDate, 'short'),
+            times.clockOutAt &&
+              t('timeReview.hours', {
+                duration: formatDuration(countMinutes(times.clockInAt, times.clockOutAt)),
+              }),
+          )}
+        </Text>
+      )}
+    </View>
+  );
+}
