@@ -12,15 +12,21 @@ import { usePendingActions } from '../../../hooks/useOverview';
 import { useVenueFilter } from '../../../hooks/useSelectedVenue';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useConnectivity } from '../../../store/connectivity';
+import { ClockCard } from '../../shared/clock/ClockCard';
+import { useOfflineClockMessage } from '../../shared/clock/useOfflineClockMessage';
 import { AttendanceCard } from './components/AttendanceCard';
 import { PendingActionList } from './components/PendingActionList';
 import { YesterdayFigures } from './components/YesterdayFigures';
 
 export function ManagerHomeScreen() {
   const hasVenue = useProfile().venues.length > 0;
+  const offlineMessage = useOfflineClockMessage();
   return (
-    <Screen header={<GreetingHeader />}>
-      <ScrollContent>{hasVenue ? <Overview /> : <NoVenueState />}</ScrollContent>
+    <Screen header={<GreetingHeader />} offlineMessage={offlineMessage}>
+      <ScrollContent>
+        {hasVenue ? <Overview /> : <NoVenueState />}
+        {hasVenue && <ClockCard compact />}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { NoVenueState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useProfile } from '../../../context/ProfileContext';
+import { useClockActions } from '../../../hooks/useClock';
 import { useCreateCorrectionRequest } from '../../../hooks/useCorrectionRequests';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
@@ -45,8 +46,9 @@ function RequestForm({ params, entry }: { params: Params; entry?: Schemas['TimeE
   const selectedVenue = useSelectedVenue();
   const { timeZone } = useFormatter();
   const createRequest = useCreateCorrectionRequest();
+  const { discardRefusedTime } = useClockActions();
   const [clientId] = useState(randomUUID);
-  const { clockInAt = entry?.clockInAt, clockOutAt = entry?.clockOutAt } = params;
+  const { refusedClientId, clockInAt = entry?.clockInAt, clockOutAt = entry?.clockOutAt } = params;
   const defaultVenueId = entry?.venueId ?? params.venueId ?? selectedVenue?.id;
   const header = (
     <ScreenHeader title={t(entry ? 'timeReview.request.ask' : 'timeReview.request.missingEntry')} />
@@ -58,8 +60,10 @@ function RequestForm({ params, entry }: { params: Params; entry?: Schemas['TimeE
       clientId,
       venueId,
       entryId: entry?.id,
+      entryClientId: refusedClientId,
       reason,
     });
+    if (refusedClientId) await discardRefusedTime(refusedClientId);
     toast.showSuccess(t('timeReview.request.sent'));
     navigation.dispatch(StackActions.replace('CorrectionRequestDetail', { requestId: request.id }));
   }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { Schemas } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -22,6 +23,7 @@ const MISSING_ENTRY = 'missing';
 
 export function MyHoursScreen() {
   const t = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const [period, setPeriod] = useState(() => getWeekOf(today));
   const query = useOwnHours(period.from, period.to);
@@ -29,7 +31,16 @@ export function MyHoursScreen() {
   return (
     <Screen
       header={
-        <ScreenHeader title={t('payroll.myHours')}>
+        <ScreenHeader
+          title={t('payroll.myHours')}
+          trailing={
+            <IconButton
+              icon="document-text-outline"
+              label={t('timeReview.own.title')}
+              onPress={() => navigation.navigate('MyCorrectionRequests')}
+            />
+          }
+        >
           <PeriodPicker period={period} onChange={setPeriod} />
         </ScreenHeader>
       }

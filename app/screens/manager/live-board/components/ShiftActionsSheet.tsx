@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import type { Schemas } from '../../../../api/types';
 import { OptionSheet, type Option } from '../../../../components/OptionSheet';
@@ -7,6 +8,7 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { updatePreferences } from '../../../../store/preferences';
 import { getDateOf, getWeekStart } from '../../../../utils/date';
+import { ReassignShiftSheet } from '../../schedule/components/ReassignShiftSheet';
 
 interface Props {
   shift: Schemas['LiveBoardShift'];
@@ -20,11 +22,13 @@ export function ShiftActionsSheet({ shift, isOpen, onClose }: Props) {
   const navigation = useNavigation();
   const { timeZone } = useFormatter();
   const profile = useProfile();
+  const [reassignedShiftId, setReassignedShiftId] = useState<string>();
   const { userId, venueId } = shift;
   const date = getDateOf(shift.startAt, timeZone);
   const canDecide = profile.role === 'owner' || profile.id !== userId;
 
   const actions = {
+    reassign: () => setReassignedShiftId(shift.shiftId),
     openSchedule: () => {
       void updatePreferences({ selectedVenueId: venueId });
       navigation.navigate('Tabs', { screen: 'Schedule', params: { week: getWeekStart(date) } });
@@ -33,6 +37,7 @@ export function ShiftActionsSheet({ shift, isOpen, onClose }: Props) {
     addEntry: () => navigation.navigate('ManualEntryForm', { userId, venueId, date }),
   };
   const options: Option<keyof typeof actions>[] = [
+    { value: 'reassign', icon: 'swap-horizontal', label: t('timeReview.board.reassign') },
     { value: 'openSchedule', icon: 'calendar-outline', label: t('timeReview.board.openSchedule') },
   ];
   if (canDecide && !shift.hasDayOff) {
@@ -47,12 +52,15 @@ export function ShiftActionsSheet({ shift, isOpen, onClose }: Props) {
   }
 
   return (
-    <OptionSheet
-      isOpen={isOpen}
-      title={shift.userName}
-      options={options}
-      onSelect={(action) => actions[action]()}
-      onClose={onClose}
-    />
+    <>
+      <OptionSheet
+        isOpen={isOpen}
+        title={shift.userName}
+        options={options}
+        onSelect={(action) => actions[action]()}
+        onClose={onClose}
+      />
+      <ReassignShiftSheet shiftId={reassignedShiftId} onClose={() => setReassignedShiftId(undefined)} />
+    </>
   );
 }

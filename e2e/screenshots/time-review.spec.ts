@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+
+import { addDays } from '../../app/utils/date';
+import { callApi, getToday, openTab, test, type Organization } from '../support/fixtures';
+import { captureScreen, captureStates, setAccountLocale, SMALL_PHONE } from '../support/screenshots';
+import { chooseTime, getMinutesAgo, recordEntry, toInstant } from '../support/timeEntries';
+
+/** Gives the account `newStaff` a flagged entry with a pending correction request, and an open entry. */
+async function arrangeReview({ accounts, venueIds }: Organization) {
+  const date = addDays(getToday(), -2);
+  const clockInAt = toInstant(date, '18:04');
+  const entry = await recordEntry(accounts.newStaff, clockInAt, toInstant(addDays(date, 1), '02:41'));
+  await callApi(accounts.newStaff, 'POST', '/correction-requests', {
+    venueId: venueIds[0],
+    entryId: entry.id,
+    clockInAt,
+    clockOutAt: toInstant(addDays(date, 1), '02:15'),
+    reason: 'I only remembered to clock out on the bus.',
+  });
+  await recordEntry(accounts.newStaff, getMinutesAgo(104));
+}
+
+function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+test('manager Home and live board', async ({ openApp, demoOrganization }) => {
+  await arrangeReview(demoOrganization);
+  const page = await openApp(demoOrganization.accounts.manager);
+  await captureScreen(page, 'manager-home');
+
+  await openTab(page, 'Team');
+  await captureScreen(page, 'live-board');
+
+  await clickButton(page, /Due |\d – \d/);
+  await captureScreen(page, 'live-board-actions');
+});
+
+test('empty states', async ({ openApp, organization }) => {
+  const page = await openApp(organization.accounts.owner);
+  await captureScreen(page, 'manager-home-empty');
+
+  await openTab(page, 'Team');
+  await captureScreen(page, 'live-board-empty');
+
+  await openTab(page, 'More');
+  await captureStates(page, 'time-review-empty', '/time-entries/flagged', () =>
+    clickButton(page, 'Time review'),
+  );
+
+  await clickButton(page, 'Add time entry');
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'manual-entry-invalid');
+});
+
+test('review', async ({ openApp, demoOrganization }) => {
+  await arrangeReview(demoOrganization);
+  const page = await openApp(demoOrganization.accounts.manager);
+  await clickButton(page, /to review/);
+  await captureScreen(page, 'time-review');
+
+  await clickButton(page, /^Noah/);
+  await captureScreen(page, 'time-entry');
+
+  await clickButton(page, 'Correction requested');
+  await captureScreen(page, 'correction-request');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Correct$/);
+  await chooseTime(page, 'Clock-out', '02:20');
+  await page.getByRole('radio', { name: 'Forgot to clock out' }).click();
+  await captureScreen(page, 'time-entry-correction');
+
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'time-entry-corrected');
+
+  await clickButton(page, 'Void this entry');
+  await captureScreen(page, 'time-entry-void');
+});
+
+test('German on a small phone', async ({ openApp, demoOrganization }) => {
+  await arrangeReview(demoOrganization);
+  await setAccountLocale(demoOrganization.accounts.owner, 'de');
+  const page = await openApp(demoOrganization.accounts.owner, SMALL_PHONE);
+  await captureScreen(page, 'manager-home-de');
+
+  await clickButton(page, /Harbor Bar jetzt/);
+  await captureScreen(page, 'live-board-de');
+
+  await page.getByRole('tablist').last().getByRole('tab').first().click();
+  await clickButton(page, /Korrekturantr/);
+  await captureScreen(page, 'time-review-requests-de');
+
+  await clickButton(page, /^Noah.*bus/);
+  await captureScreen(page, 'correction-request-de');
+
+  await clickButton(page, /^Zeiteintrag 18/);
+  await captureScreen(page, 'time-entry-de');
+
+  await clickButton(page, /^Korrigieren$/);
+  await captureScreen(page, 'time-entry-correction-de');
+});
