@@ -89,6 +89,7 @@ export const noPendingActions: Schemas['PendingActions'] = {
   reports: { count: 0, titles: [] },
   flaggedEntries: { count: 0, flags: [] },
   corrections: { count: 0, userNames: [] },
+  shiftTransferCount: 0,
   unpublishedWeeks: [],
 };
 

@@ -17,14 +17,19 @@ import { abbreviateName, joinDetails } from '../../../../utils/text';
 const WEEKDAY_NAME_DAY_COUNT = 7;
 
 export function PendingActionList({ actions }: { actions: Schemas['PendingActions'] }) {
-  const { dayOffs, reports, flaggedEntries, corrections, unpublishedWeeks } = actions;
+  const { dayOffs, reports, flaggedEntries, corrections, shiftTransferCount, unpublishedWeeks } = actions;
   const t = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const showsVenue = useVenueFilter() === undefined;
   const { formatDate, timeZone } = useFormatter();
   const totalCount =
-    dayOffs.count + reports.count + flaggedEntries.count + corrections.count + unpublishedWeeks.length;
+    dayOffs.count +
+    reports.count +
+    flaggedEntries.count +
+    corrections.count +
+    shiftTransferCount +
+    unpublishedWeeks.length;
 
   function formatOldestRequest(createdAt: string) {
     const date = getDateOf(createdAt, timeZone);
@@ -52,6 +57,14 @@ export function PendingActionList({ actions }: { actions: Schemas['PendingAction
           leading={<IconCircle icon="sunny-outline" tone="warning" />}
           title={t('timeReview.home.dayOffs', { count: dayOffs.count })}
           subtitle={dayOffs.oldestCreatedAt && formatOldestRequest(dayOffs.oldestCreatedAt)}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Inbox', params: { section: 'requests' } })}
+        />
+      )}
+      {shiftTransferCount > 0 && (
+        <ListRow
+          leading={<IconCircle icon="swap-horizontal" tone="success" />}
+          title={t('timeReview.home.shiftTransfers', { count: shiftTransferCount })}
+          subtitle={t('timeReview.home.shiftTransfersHint')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Inbox', params: { section: 'requests' } })}
         />
       )}
