@@ -109,7 +109,7 @@ func (p rowParser) readCell(cells []string, field string) string {
 	if !hasColumn || index >= len(cells) {
 		return ""
 	}
-	return norm.NFC.String(strings.TrimSpace(cells[index]))
+	return norm.NFC.String(strings.TrimSpace(invisiblePattern.ReplaceAllString(cells[index], "")))
 }
 
 // readName joins the name's columns. Beside a first-name or a last-name column, "Name" is the

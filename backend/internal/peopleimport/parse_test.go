@@ -83,6 +83,10 @@ func TestParse_WaysOfSaving_ReturnSamePerson(t *testing.T) {
 		"decomposed or absent accents": "Name,E-mail,Rate,Venue\nChloe\u0301 Durand,c@example.com,12.50,corner cafe",
 		"split name":                   "Surname,First name,E-mail,Rate,Venue\nDurand,Chloé,c@example.com,12.50,Corner Café",
 		"first name beside name":       "Name,First name,E-mail,Rate,Venue\nDurand,Chloé,c@example.com,12.50,Corner Café",
+		"exponent":                     "Name,E-mail,Rate,Venue\nChloé Durand,c@example.com,1.25E+01,Corner Café",
+		"invisible characters":         "Name,E-mail,Rate,Venue\nChloé Durand\x00,c@example.com\u200b,12.50,Corner Café",
+		"German headings":              "Vorname;Name;E-Mail-Adresse;Stundenlohn;Betrieb;Rolle\nChloé;Durand;c@example.com;12,5;Corner Café;Mitarbeiterin",
+		"Greek capitals":               "ΟΝΟΜΑ;ΕΠΩΝΥΜΟ;EMAIL;ΩΡΟΜΙΣΘΙΟ;ΚΑΤΑΣΤΗΜΑ\nChloé;Durand;c@example.com;12,5;Corner Café",
 		"trailing delimiter":           "Name,E-mail,Rate,Venue\nChloé Durand,c@example.com,12.50,Corner Café,",
 	} {
 		t.Run(name, func(t *testing.T) {

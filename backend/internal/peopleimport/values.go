@@ -32,8 +32,10 @@ var (
 	errUnknownPosition = apperror.New(apperror.Invalid, "import_unknown_position")
 
 	listSeparatorPattern = regexp.MustCompile(`[,;|/\n]`)
-	// binaryFractionPattern matches a float as XLSX stores it, such as 12.300000000000001.
-	binaryFractionPattern = regexp.MustCompile(`^\d+\.\d{10,}$`)
+	// storedFloatPattern matches a float as XLSX can store it, such as 12.300000000000001 or 1.23E1.
+	storedFloatPattern = regexp.MustCompile(`^\d+(\.\d{10,}|(\.\d+)?[eE][-+]?\d+)$`)
+	// invisiblePattern matches control characters besides white space, and the zero-width ones that pasting leaves behind.
+	invisiblePattern = regexp.MustCompile(`[\x00-\x08\x0e-\x1f\x7f\x{200b}\x{200e}\x{200f}\x{feff}]`)
 )
 
 var getRolesBySynonym = sync.OnceValue(func() map[string]string {
@@ -92,7 +94,7 @@ func parseRate(text string, currencyRemover *strings.Replacer) (*int64, error) {
 	if text == "" {
 		return nil, nil
 	}
-	if binaryFractionPattern.MatchString(text) {
+	if storedFloatPattern.MatchString(text) {
 		value, _ := strconv.ParseFloat(text, 64)
 		text = strconv.FormatFloat(value, 'g', 15, 64) // A spreadsheet shows 15 significant digits.
 	}
