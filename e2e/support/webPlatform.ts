@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+
+import { API_URL } from './environment';
+import { expect, type Account } from './fixtures';
+
+export const DESKTOP = { viewport: { width: 1440, height: 900 } };
+
+/** Signs in to the web platform in any language. */
+export async function signInToWeb(
+  page: Page,
+  account: Pick<Account, 'email' | 'password'>,
+  serverUrl = API_URL,
+) {
+  await page.goto(`${serverUrl}/admin/`);
+  await page.locator('#email').fill(account.email);
+  await page.locator('#password').fill(account.password);
+  await page.keyboard.press('Enter');
+  await expect(page.locator('body.signed-in')).toBeVisible();
+}
+
+export async function uploadPeople(page: Page, csv: string) {
+  await page.goto(`${API_URL}/admin/people/import`);
+  await page
+    .locator('#file')
+    .setInputFiles({ name: 'people.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await page.locator('main form button').click();
+  await expect(page.locator('.figures')).toBeVisible();
+}
+
+/** Opens each page that an owner can reach, and calls `visit` on it with a name for the page. */
+export async function visitOwnerPages(page: Page, staff: Account, visit: (name: string) => Promise<void>) {
+  const pathsByName = {
+    people: 'people',
+    'people-empty': 'people?search=nobody',
+    'person-new': 'people/new',
+    person: `people/${staff.id}`,
+    deactivate: `people/${staff.id}/deactivate`,
+    import: 'people/import',
+    venues: 'venues',
+    venue: 'venues/new',
+    positions: 'positions',
+    'shift-templates': 'shift-templates',
+    organization: 'organization',
+    payroll: 'payroll',
+    'audit-log': 'audit-log',
+    start: 'start',
+    account: 'account',
+  };
+  for (const [name, path] of Object.entries(pathsByName)) {
+    await page.goto(`${API_URL}/admin/${path}`);
+    await visit(name);
+  }
+
+  await page.goto(`${API_URL}/admin/people/new`);
+  await page.locator('#displayName').press('Enter');
+  await expect(page.locator('#displayName')).toHaveAttribute('aria-invalid');
+  await visit('person-new-invalid');
+
+  await uploadPeople(
+    page,
+    [
+      'Name;E-mail;Hourly rate;Venue;Position;Phone',
+      'Elena Petrou;elena.import@example.com;13,50 €;Harbor Bar;Bartender;',
+      'Jonas Weber;jonas.example.com;1.200;Rooftop;Waiter;',
+    ].join('\n'),
+  );
+  await visit('import-preview');
+}
