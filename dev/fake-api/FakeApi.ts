@@ -37,6 +37,8 @@ export class FakeApi {
   url = '';
   /** When false, connections are dropped as if the phone had no signal. */
   isReachable = true;
+  /** When false, requests are accepted and never answered. */
+  isResponding = true;
   /** The bearer token that routes outside /auth require. */
   accessToken = 'access-1';
   private readonly requests: FakeRequest[] = [];
@@ -78,6 +80,7 @@ export class FakeApi {
 
   private async respond(incoming: IncomingMessage, response: ServerResponse) {
     if (!this.isReachable) return response.destroy();
+    if (!this.isResponding) return;
     const sendJson = (status: number, body: unknown) =>
       response
         .writeHead(status, { 'Content-Type': 'application/json', Connection: 'close' })
