@@ -68,10 +68,9 @@ export function createFormatter(settings: FormatSettings) {
   function formatDateRange(from: string, to: string) {
     if (from === to) return formatDate(from);
     if (from.slice(0, 7) !== to.slice(0, 7)) return `${formatDate(from)} – ${formatDate(to)}`;
-    const isDayFirst = /^\d/.test(formatDate(from));
-    return isDayFirst
-      ? `${formatDate(from, 'day')} – ${formatDate(to)}`
-      : `${formatDate(from)} – ${formatDate(to, 'day')}`;
+    // Taken from the full date, so that German keeps the dot of "11.".
+    const leadingDay = /^\d+\.?/.exec(formatDate(from))?.[0];
+    return leadingDay ? `${leadingDay} – ${formatDate(to)}` : `${formatDate(from)} – ${formatDate(to, 'day')}`;
   }
 
   return {
