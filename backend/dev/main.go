@@ -92,7 +92,7 @@ func runServer(ctx context.Context, shouldReset bool, accountsPath string) error
 	mux.Handle("POST /dev/organizations", newOrganizationHandler(seeder))
 	mux.Handle("/", app.Handler)
 	app.Handler = allowPreviewOrigins(mux)
-	return app.Serve(ctx, listenAddress)
+	return app.Serve(ctx, listenAddress, "")
 }
 
 // consoleMailSender prints each message, so that its link can be opened.

@@ -3,6 +3,7 @@ package main
 import (
 	"errors"
 	"fmt"
+	"net/netip"
 	"reflect"
 	"strings"
 
@@ -24,11 +25,13 @@ type linkConfig struct {
 }
 
 type serveConfig struct {
-	Link          linkConfig
-	ListenAddress string `env:"LISTEN_ADDR" envDefault:":8080"`
-	TokenSecret   string `env:"TOKEN_SECRET,notEmpty" validate:"min=32"`
-	SMTP          mail.SMTPConfig
-	Photos        storage.Config
+	Link           linkConfig
+	ListenAddress  string         `env:"LISTEN_ADDR" envDefault:":8080"`
+	MetricsAddress string         `env:"METRICS_ADDR"`
+	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+	TokenSecret    string         `env:"TOKEN_SECRET,notEmpty" validate:"min=32"`
+	SMTP           mail.SMTPConfig
+	Photos         storage.Config
 }
 
 // loadConfig reads a T from the environment. Its errors name variables and never their values.

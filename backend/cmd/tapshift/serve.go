@@ -37,13 +37,14 @@ func runServe(ctx context.Context, args []string) error {
 			MailSender: mail.SMTPSender{Config: config.SMTP},
 			PhotoStore: photoStore,
 		},
-		Now:    time.Now,
-		Logger: slog.Default(),
+		Now:            time.Now,
+		Logger:         slog.Default(),
+		TrustedProxies: config.TrustedProxies,
 	})
 	if err != nil {
 		return err
 	}
-	return app.Serve(ctx, config.ListenAddress)
+	return app.Serve(ctx, config.ListenAddress, config.MetricsAddress)
 }
 
 func runMigrate(ctx context.Context, args []string) error {

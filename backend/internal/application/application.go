@@ -3,12 +3,9 @@ package application
 
 import (
 	"context"
-	"errors"
-	"fmt"
 	"log/slog"
-	"net"
 	"net/http"
-	"time"
+	"net/netip"
 
 	"golang.org/x/sync/errgroup"
 
@@ -16,14 +13,13 @@ import (
 	"tapshift/backend/internal/httpapi"
 	"tapshift/backend/internal/jobs"
 	"tapshift/backend/internal/live"
+	"tapshift/backend/internal/metrics"
 	"tapshift/backend/internal/middleware"
 	"tapshift/backend/internal/platform"
 	"tapshift/backend/internal/postgres"
 	"tapshift/backend/internal/services"
 	"tapshift/backend/internal/web"
 )
-
-const shutdownTimeout = 15 * time.Second
 
 // Options holds everything that differs between production, development and tests.
 type Options struct {
@@ -33,13 +29,16 @@ type Options struct {
 	// AllowedOrigins lists the origins, besides the server's own, whose pages may open the live
 	// WebSocket. Each is a host pattern for path.Match, such as "localhost:8082".
 	AllowedOrigins []string
+	// TrustedProxies lists the peers whose X-Forwarded-For header names the client for rate limits.
+	TrustedProxies []netip.Prefix
 }
 
 // Application is the assembled server.
 type Application struct {
-	Services *services.Services
-	Handler  http.Handler
-	hub      *live.Hub
+	Services       *services.Services
+	Handler        http.Handler
+	MetricsHandler http.Handler
+	hub            *live.Hub
 }
 
 // New assembles the server on a migrated database. It starts nothing.
@@ -60,8 +59,9 @@ func New(db *postgres.DB, options Options) (*Application, error) {
 	web.RegisterRoutes(mux, allServices, options.Auth.PublicURL)
 	hub := live.NewHub(db, allServices.Auth, live.HubConfig{AllowedOrigins: options.AllowedOrigins})
 	mux.Handle("GET /live", hub)
-	handler := middleware.AddRequestContext(middleware.LogRequests(options.Logger, mux))
-	return &Application{Services: allServices, Handler: handler, hub: hub}, nil
+	serverMetrics := metrics.New(db)
+	handler := middleware.AddRequestContext(options.TrustedProxies, middleware.LogRequests(options.Logger, serverMetrics.MeasureRequests(mux)))
+	return &Application{Services: allServices, Handler: handler, MetricsHandler: serverMetrics.NewHandler(), hub: hub}, nil
 }
 
 // RunWorkers runs the background work until ctx is cancelled.
@@ -70,38 +70,5 @@ func (a *Application) RunWorkers(ctx context.Context) error {
 	group.Go(func() error { return a.Services.Jobs.Run(ctx) })
 	group.Go(func() error { return a.Services.Live.Run(ctx) })
 	group.Go(func() error { return a.hub.Run(ctx) })
-	return group.Wait()
-}
-
-// Serve runs the HTTP server and the workers until ctx is cancelled, then lets running requests finish.
-func (a *Application) Serve(ctx context.Context, listenAddress string) error {
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", listenAddress)
-	if err != nil {
-		return fmt.Errorf("listen on LISTEN_ADDR: %w", err)
-	}
-	server := &http.Server{
-		Handler:           a.Handler,
-		ReadHeaderTimeout: 10 * time.Second,
-		ReadTimeout:       2 * time.Minute, // Photo uploads arrive over weak mobile connections.
-		WriteTimeout:      3 * time.Minute,
-		IdleTimeout:       2 * time.Minute,
-		MaxHeaderBytes:    32 << 10,
-	}
-	slog.InfoContext(ctx, "listening", "address", listener.Addr().String())
-
-	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return a.RunWorkers(ctx) })
-	group.Go(func() error {
-		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
-			return err
-		}
-		return nil
-	})
-	group.Go(func() error {
-		<-ctx.Done()
-		shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
-		defer cancel()
-		return server.Shutdown(shutdownContext)
-	})
 	return group.Wait()
 }

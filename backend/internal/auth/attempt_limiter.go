@@ -29,7 +29,8 @@ func newAttemptLimiter(now calendar.Clock, pairLimit, ipLimit int) *attemptLimit
 }
 
 // reserveAttempt counts an attempt, or returns errRateLimited. Counting before the password check
-// keeps parallel guesses within the limit; release takes the attempt back after a success.
+// keeps parallel guesses within the limit; release takes the attempt back after a success, or
+// after a server failure, so that an outage locks nobody out.
 func (l *attemptLimiter) reserveAttempt(email, clientIP string) (release func(), err error) {
 	ipKey := httprate.CanonicalizeIP(clientIP)
 	limitsByKey := map[string]int{ipKey: l.ipLimit, ipKey + " " + email: l.pairLimit}

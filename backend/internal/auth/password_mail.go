@@ -33,12 +33,17 @@ func (s *Service) RequestPasswordReset(ctx context.Context, request api.ForgotPa
 	if err := validation.ValidateStruct(request); err != nil {
 		return err
 	}
-	if _, err := s.forgotLimiter.reserveAttempt(request.Email, clientIP); err != nil {
+	releaseAttempt, err := s.forgotLimiter.reserveAttempt(request.Email, clientIP)
+	if err != nil {
 		return err
 	}
-	return s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) error {
+	err = s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) error {
 		return s.EnqueuePasswordMail(ctx, tx, request.Email, PurposeReset)
 	})
+	if err != nil {
+		releaseAttempt()
+	}
+	return err
 }
 
 // EnqueuePasswordMail queues an e-mail with a set-password link for the account with the normalized address.

@@ -3,6 +3,7 @@ package auth
 
 import (
 	"strings"
+	"time"
 
 	"tapshift/backend/internal/apperror"
 	"tapshift/backend/internal/jobs"
@@ -51,6 +52,7 @@ func NewService(dependencies platform.Dependencies, config Config, mailSender ma
 		return nil, err
 	}
 	jobs.RegisterHandler(dependencies.Jobs, service.sendPasswordMail)
+	jobs.RegisterPeriodic(dependencies.Jobs, deleteExpiredTokensArgs{}, time.Hour, service.DeleteExpiredTokens)
 	return service, nil
 }
 

@@ -52,6 +52,7 @@ func (s *Service) verifyCredentials(ctx context.Context, request api.SignInReque
 		return account{}, errInvalidCredentials
 	}
 	if err != nil {
+		releaseAttempt()
 		return account{}, fmt.Errorf("find account: %w", err)
 	}
 	if !matchesPassword(user.PasswordHash, request.Password) {

@@ -4,8 +4,8 @@ package middleware
 import (
 	"context"
 	"log/slog"
-	"net"
 	"net/http"
+	"net/netip"
 
 	"github.com/felixge/httpsnoop"
 
@@ -15,10 +15,9 @@ import (
 type clientIPKey struct{}
 
 // AddRequestContext stores the client's IP address and language preference in the request's context.
-func AddRequestContext(next http.Handler) http.Handler {
+func AddRequestContext(trustedProxies []netip.Prefix, next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		clientIP, _, _ := net.SplitHostPort(r.RemoteAddr)
-		ctx := context.WithValue(r.Context(), clientIPKey{}, clientIP)
+		ctx := context.WithValue(r.Context(), clientIPKey{}, resolveClientIP(r, trustedProxies))
 		ctx = i18n.WithPreference(ctx, r.Header.Get("Accept-Language"))
 		w.Header().Set("X-Content-Type-Options", "nosniff")
 		next.ServeHTTP(w, r.WithContext(ctx))

@@ -2,9 +2,11 @@
 package postgres
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -13,6 +15,13 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"tapshift/backend/internal/apperror"
+)
+
+// These apply unless the database URL sets pool_max_conns or connect_timeout.
+const (
+	// defaultPoolSize exceeds pgx's default of one per core, because a commit waits for the disk.
+	defaultPoolSize       = 16
+	defaultConnectTimeout = 10 * time.Second
 )
 
 // Querier runs SQL. *DB and *Tx implement it.
@@ -39,6 +48,10 @@ func Connect(ctx context.Context, databaseURL string) (*DB, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		config.MaxConns = defaultPoolSize
+	}
+	config.ConnConfig.ConnectTimeout = cmp.Or(config.ConnConfig.ConnectTimeout, defaultConnectTimeout)
 	config.AfterConnect = func(_ context.Context, conn *pgx.Conn) error {
 		// Without ScanLocation, pgx returns instants in the process's local zone.
 		conn.TypeMap().RegisterType(&pgtype.Type{
