@@ -9,22 +9,28 @@ import (
 	"tapshift/backend/internal/testkit"
 )
 
-func buildCorrectionBody(fixture *testkit.Fixture) testkit.Object {
+func buildCorrectionBody() testkit.Object {
 	return testkit.Object{
-		"venueId": fixture.VenueID, "userId": fixture.Staff.ID, "version": 1, "reason": "Phone was dead",
+		"version": 1, "reason": "Phone was dead",
 		"clockInAt": testkit.ParseInstant("2026-10-13 10:00"), "clockOutAt": testkit.ParseInstant("2026-10-13 17:00"),
 	}
 }
 
+func buildNewEntryBody(fixture *testkit.Fixture) testkit.Object {
+	body := buildCorrectionBody()
+	body["venueId"] = fixture.VenueID
+	return body
+}
+
 func createCorrectionRequestPath(fixture *testkit.Fixture, requester *testkit.User) string {
-	request := testkit.Decode[api.CorrectionRequest](requester.Post("/correction-requests", buildCorrectionBody(fixture)))
+	request := testkit.Decode[api.CorrectionRequest](requester.Post("/correction-requests", buildNewEntryBody(fixture)))
 	return "/correction-requests/" + request.ID.String()
 }
 
 func arrangeStaffEntryRequest(method, pathSuffix string) func(*testkit.Fixture, *testkit.User) testkit.Request {
 	return func(fixture *testkit.Fixture, _ *testkit.User) testkit.Request {
 		entryID := fixture.InsertClosedEntry(fixture.Staff, fixture.VenueID, "2026-10-13 10:00", "2026-10-13 18:00")
-		return testkit.Request{Method: method, Path: "/time-entries/" + entryID.String() + pathSuffix, Body: buildCorrectionBody(fixture)}
+		return testkit.Request{Method: method, Path: "/time-entries/" + entryID.String() + pathSuffix, Body: buildCorrectionBody()}
 	}
 }
 
@@ -50,10 +56,12 @@ func init() {
 			return testkit.Request{Method: http.MethodGet, Path: "/time-entries/" + entryID.String()}
 		}},
 		"createManualEntry": {audience: managers, hasScopedID: true, arrange: func(fixture *testkit.Fixture, _ *testkit.User) testkit.Request {
-			return testkit.Request{Method: http.MethodPost, Path: "/time-entries/manual", Body: buildCorrectionBody(fixture)}
+			body := buildNewEntryBody(fixture)
+			body["userId"] = fixture.Staff.ID
+			return testkit.Request{Method: http.MethodPost, Path: "/time-entries/manual", Body: body}
 		}},
 		"createCorrectionRequest": {audience: signedInUsers, hasScopedID: true, arrange: func(fixture *testkit.Fixture, _ *testkit.User) testkit.Request {
-			body := buildCorrectionBody(fixture)
+			body := buildNewEntryBody(fixture)
 			body["clientId"] = uuid.New()
 			return testkit.Request{Method: http.MethodPost, Path: "/correction-requests", Body: body}
 		}},
