@@ -15,8 +15,9 @@ import (
 )
 
 const (
-	workerCount = 4
-	stopTimeout = 10 * time.Second
+	workerCount     = 4
+	startRetryDelay = time.Second
+	stopTimeout     = 10 * time.Second
 	// rescueDelay is how long a job of a killed process waits to run again. It exceeds River's one-minute job timeout.
 	rescueDelay = 2 * time.Minute
 )
@@ -86,8 +87,18 @@ func (q *Queue) EnqueueMany(ctx context.Context, tx *postgres.Tx, argsList []riv
 
 // Run works jobs until ctx is cancelled, then waits up to stopTimeout for running jobs.
 func (q *Queue) Run(ctx context.Context) error {
-	if err := q.client.Start(context.WithoutCancel(ctx)); err != nil {
-		return fmt.Errorf("start job queue: %w", err)
+	for {
+		err := q.client.Start(context.WithoutCancel(ctx))
+		if err == nil {
+			break
+		}
+		// River survives a database outage once it runs, but not one during its start.
+		slog.WarnContext(ctx, "job queue could not start and is retrying", "error", err)
+		select {
+		case <-ctx.Done():
+			return nil
+		case <-time.After(startRetryDelay):
+		}
 	}
 	<-ctx.Done()
 	stopContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), stopTimeout)
