@@ -38,6 +38,8 @@ export function createQueryClient() {
 /** The queries that a topic invalidates although their keys start with another topic. */
 const dependentQueryKeys: Partial<Record<Topic, QueryKey[]>> = {
   schedule: [
+    ['dayOffs', 'venue'],
+    ['dayOffs', 'detail'],
     ['timeEntries', 'liveBoard'],
     ['timeEntries', 'pendingActions'],
   ],

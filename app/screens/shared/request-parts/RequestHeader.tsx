@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { ListRow } from '../../../components/ListRow';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useNow';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { requestStatusTones } from '../../../theme/requestAppearance';
+import { getDateOf } from '../../../utils/date';
+import { joinDetails } from '../../../utils/text';
+import { RequestStatusBadge } from './RequestStatusBadge';
+
+interface Props {
+  name: string;
+  /** What kind of request it is. */
+  label: string;
+  createdAt: string;
+  status: keyof typeof requestStatusTones;
+}
+
+/** The first row of a request's card: who asked for what, when, and its status. */
+export function RequestHeader({ name, label, createdAt, status }: Props) {
+  const t = useTranslation();
+  const today = useToday();
+  const { formatDate, timeZone } = useFormatter();
+  const createdDate = getDateOf(createdAt, timeZone);
+  const createdText =
+    createdDate === today ? t('daysOff.askedToday') : t('daysOff.askedOn', { date: formatDate(createdDate) });
+  return (
+    <View className="-mx-4 -my-3">
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={joinDetails(label, createdText)}
+        trailing={<RequestStatusBadge status={status} />}
+      />
+    </View>
+  );
+}
