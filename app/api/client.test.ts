@@ -44,7 +44,10 @@ test.each([
 
   await expect(api.get('/me')).rejects.toThrow();
 
-  expect(useSession.getState()).toEqual({ tokens: null, endedSession: { userId: 'user-1', reason: expectedReason } });
+  expect(useSession.getState()).toEqual({
+    tokens: null,
+    endedSession: { userId: 'user-1', reason: expectedReason },
+  });
 });
 
 test("a refused refresh is not reported as a refusal of the caller's request", async () => {
@@ -85,7 +88,9 @@ test('a request for another user is not sent', async () => {
 test.each([200, 403])("a captive portal's page with status %i counts as a network error", async (status) => {
   await startWithExpiredToken();
   const portal = createServer((_request, response) => {
-    response.writeHead(status, { 'Content-Type': 'text/html', Connection: 'close' }).end('<h1>Guest Wi-Fi</h1>');
+    response
+      .writeHead(status, { 'Content-Type': 'text/html', Connection: 'close' })
+      .end('<h1>Guest Wi-Fi</h1>');
   });
   await once(portal.listen(0, '127.0.0.1'), 'listening');
   setApiUrl(`http://127.0.0.1:${portal.address().port}`);

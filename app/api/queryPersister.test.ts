@@ -26,7 +26,14 @@ test("keeps the user's own data and the most recent queries when the cache is to
 test('keeps the data of a query whose last refetch failed', async () => {
   const queryClient = createClient();
   queryClient.setQueryData(['profile'], 'cached');
-  await queryClient.prefetchQuery({ queryKey: ['profile'], queryFn: () => Promise.reject(new Error('offline')) });
+  await queryClient.prefetchQuery({
+    queryKey: ['profile'],
+    queryFn: () => Promise.reject(new Error('offline')),
+  });
 
-  expect(listPersistedQueries(queryClient)[0].state).toMatchObject({ data: 'cached', status: 'success', error: null });
+  expect(listPersistedQueries(queryClient)[0].state).toMatchObject({
+    data: 'cached',
+    status: 'success',
+    error: null,
+  });
 });

@@ -22,9 +22,21 @@ test("an instant's date is the one in the given timezone", () => {
 
 test.each([
   ['starts a range', undefined, { from: '2026-10-16', to: '2026-10-16' }],
-  ['extends a one-day range', { from: '2026-10-14', to: '2026-10-14' }, { from: '2026-10-14', to: '2026-10-16' }],
-  ['replaces a later day', { from: '2026-10-20', to: '2026-10-20' }, { from: '2026-10-16', to: '2026-10-16' }],
-  ['replaces a complete range', { from: '2026-10-12', to: '2026-10-14' }, { from: '2026-10-16', to: '2026-10-16' }],
+  [
+    'extends a one-day range',
+    { from: '2026-10-14', to: '2026-10-14' },
+    { from: '2026-10-14', to: '2026-10-16' },
+  ],
+  [
+    'replaces a later day',
+    { from: '2026-10-20', to: '2026-10-20' },
+    { from: '2026-10-16', to: '2026-10-16' },
+  ],
+  [
+    'replaces a complete range',
+    { from: '2026-10-12', to: '2026-10-14' },
+    { from: '2026-10-16', to: '2026-10-16' },
+  ],
 ])('a tap on a range calendar %s', (_description, range, expectedRange) => {
   expect(selectRangeDate(range, '2026-10-16')).toEqual(expectedRange);
 });

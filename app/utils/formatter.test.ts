@@ -1,7 +1,13 @@
 import { createFormatter, formatDuration } from './formatter';
 
 function buildFormatter(overrides = {}) {
-  return createFormatter({ languageTag: 'en-GB', uses24HourClock: true, timeZone: 'Europe/Berlin', currency: 'EUR', ...overrides });
+  return createFormatter({
+    languageTag: 'en-GB',
+    uses24HourClock: true,
+    timeZone: 'Europe/Berlin',
+    currency: 'EUR',
+    ...overrides,
+  });
 }
 
 test('a duration reads hours:minutes', () => {
@@ -13,7 +19,9 @@ test("a time is in the organization's timezone", () => {
 });
 
 test('a time follows a 12-hour clock', () => {
-  expect(buildFormatter({ languageTag: 'en-US', uses24HourClock: false }).formatTimeOfDay('18:00')).toMatch(/^6:00\sPM$/);
+  expect(buildFormatter({ languageTag: 'en-US', uses24HourClock: false }).formatTimeOfDay('18:00')).toMatch(
+    /^6:00\sPM$/,
+  );
 });
 
 test('a date does not move in a timezone west of UTC', () => {

@@ -70,7 +70,9 @@ export function createFormatter(settings: FormatSettings) {
     if (from.slice(0, 7) !== to.slice(0, 7)) return `${formatDate(from)} – ${formatDate(to)}`;
     // Taken from the full date, so that German keeps the dot of "11.".
     const leadingDay = /^\d+\.?/.exec(formatDate(from))?.[0];
-    return leadingDay ? `${leadingDay} – ${formatDate(to)}` : `${formatDate(from)} – ${formatDate(to, 'day')}`;
+    return leadingDay
+      ? `${leadingDay} – ${formatDate(to)}`
+      : `${formatDate(from)} – ${formatDate(to, 'day')}`;
   }
 
   return {
