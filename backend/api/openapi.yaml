@@ -2441,7 +2441,7 @@ components:
           $ref: "#/components/schemas/Instant"
         lateMinutes:
           type: integer
-          description: Whole minutes since startAt; 0 before it.
+          description: Whole minutes since startAt, at least 1; 0 before it.
         hasDayOff:
           type: boolean
           description: The employee has an approved absence on the date of the shift.

@@ -41,7 +41,7 @@ components:
         positionName: { type: string }
         startAt: { $ref: '#/components/schemas/Instant' }
         endAt: { $ref: '#/components/schemas/Instant' }
-        lateMinutes: { type: integer, description: 'Whole minutes since startAt; 0 before it.' }
+        lateMinutes: { type: integer, description: 'Whole minutes since startAt, at least 1; 0 before it.' }
         hasDayOff:
           { type: boolean, description: 'The employee has an approved absence on the date of the shift.' }
     LiveBoard:

@@ -42,7 +42,7 @@ func (s *Service) GetLiveBoard(ctx context.Context, actor access.Actor, venueID 
 		if shift.StartAt.After(now) {
 			board.Upcoming = append(board.Upcoming, shift)
 		} else {
-			shift.LateMinutes = int(now.Sub(shift.StartAt).Minutes())
+			shift.LateMinutes = max(1, int(now.Sub(shift.StartAt).Minutes()))
 			board.Missing = append(board.Missing, shift)
 		}
 	}

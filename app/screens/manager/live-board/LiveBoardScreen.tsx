@@ -52,6 +52,9 @@ function Board({ board, showsVenue }: { board: Schemas['LiveBoard']; showsVenue:
 
   return (
     <>
+      <Text variant="caption" color="muted" className="-my-2 text-center">
+        {formatUpdateTime(generatedAt)}
+      </Text>
       <BoardSection title={t('timeReview.board.missing')} count={missing.length}>
         {missing.map((shift) => (
           <MissingRow
@@ -88,9 +91,6 @@ function Board({ board, showsVenue }: { board: Schemas['LiveBoard']; showsVenue:
           }}
         />
       )}
-      <Text variant="caption" color="muted" className="text-center">
-        {formatUpdateTime(generatedAt)}
-      </Text>
       {selectedShift && (
         <ShiftActionsSheet shift={selectedShift} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
       )}

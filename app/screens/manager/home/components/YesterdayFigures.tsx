@@ -46,6 +46,8 @@ export function YesterdayFigures() {
     );
   }
 
+  // No labor cost yet usually means that last night's entries are still open, so 0% would mislead.
+  const laborRatio = totals?.revenueCents ? totals.laborCostCents / totals.revenueCents : 0;
   const isLoss = totals !== undefined && totals.profitCents < 0;
   return (
     <>
@@ -60,9 +62,7 @@ export function YesterdayFigures() {
         <StatTile
           icon="people-outline"
           tone="violet"
-          value={
-            totals?.revenueCents ? formatPercent(totals.laborCostCents / totals.revenueCents) : MISSING_VALUE
-          }
+          value={laborRatio ? formatPercent(laborRatio) : MISSING_VALUE}
           label={t('timeReview.home.labor', { day })}
           onPress={openFinance}
         />

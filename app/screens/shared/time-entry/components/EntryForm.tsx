@@ -13,6 +13,7 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { EntryInstants } from '../../../../utils/entryTimes';
+import { joinDetails } from '../../../../utils/text';
 import {
   createEntryFormSchema,
   toEntryFormResult,
@@ -53,13 +54,17 @@ export function EntryForm(props: Props) {
   const { submit, isSubmitting, errorMessage } = useSubmit(form, (values) =>
     onSave(toEntryFormResult(values, { timeZone, original })),
   );
+  const { errors, isDirty } = form.formState;
+  // On a small phone the reason can be out of view, and the button would seem to do nothing.
+  const reasonError =
+    errors.reason && !errors.times ? joinDetails(t('timeReview.reason'), errors.reason.message) : undefined;
 
   return (
     <Screen
       header={header}
       footer={
         <>
-          <Banner message={errorMessage} />
+          <Banner message={errorMessage ?? reasonError} />
           <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
         </>
       }
@@ -68,7 +73,7 @@ export function EntryForm(props: Props) {
         {props.renderLeadingFields(form)}
         <EntryTimesFields
           value={timesField.value}
-          errors={form.formState.errors.times}
+          errors={errors.times}
           clockOutHint={isClockOutOptional ? t('timeReview.form.staysOpen') : undefined}
           onChange={timesField.onChange}
         />
@@ -93,7 +98,7 @@ export function EntryForm(props: Props) {
           })}
         </ChipGroup>
       </FormContent>
-      <DiscardGuard hasUnsavedInput={form.formState.isDirty && !isSubmitting} />
+      <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting} />
     </Screen>
   );
 }

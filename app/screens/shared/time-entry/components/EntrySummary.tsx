@@ -10,7 +10,7 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { useNow } from '../../../../hooks/useNow';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { Tone } from '../../../../theme/theme';
-import { countMinutes } from '../../../../utils/date';
+import { countMinutes, getDateOf } from '../../../../utils/date';
 import { formatDuration } from '../../../../utils/formatter';
 import { joinDetails } from '../../../../utils/text';
 
@@ -95,7 +95,13 @@ interface ClockEventSummaryProps {
 
 function ClockEventSummary({ label, instant, distanceM, syncedAt }: ClockEventSummaryProps) {
   const t = useTranslation();
-  const { formatTime, formatDateTime, formatNumber } = useFormatter();
+  const { formatDate, formatTime, formatNumber, timeZone } = useFormatter();
+
+  function formatSyncTime(eventAt: string, arrivedAt: string) {
+    const syncDate = getDateOf(arrivedAt, timeZone);
+    return syncDate === getDateOf(eventAt, timeZone) ? formatTime(arrivedAt) : formatDate(syncDate, 'short');
+  }
+
   return (
     <View accessible className="gap-0.5">
       <Text variant="captionStrong" color="muted">
@@ -111,7 +117,7 @@ function ClockEventSummary({ label, instant, distanceM, syncedAt }: ClockEventSu
       )}
       {instant && syncedAt && countMinutes(instant, syncedAt) >= NOTABLE_SYNC_DELAY_MINUTES ? (
         <Text variant="caption" color="muted">
-          {t('timeReview.entry.synced', { time: formatDateTime(syncedAt) })}
+          {t('timeReview.entry.synced', { time: formatSyncTime(instant, syncedAt) })}
         </Text>
       ) : null}
     </View>
