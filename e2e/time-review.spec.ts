@@ -115,7 +115,7 @@ test('a manager adds an entry that ends after midnight', async ({ openApp, organ
   await page.getByRole('radio', { name: /^Noah/ }).click();
   await page.getByRole('button', { name: 'Date of clock-in:' }).click();
   await page.getByRole('button', { name: 'Previous' }).click();
-  await page.getByRole('button', { name: /\b10 / }).click();
+  await page.getByRole('checkbox', { name: /^10 / }).click();
   await chooseTime(page, 'Clock-in', '20:00');
   await chooseTime(page, 'Clock-out', '04:00');
   await page.getByRole('radio', { name: 'Phone was dead' }).click();
@@ -130,8 +130,7 @@ test('staff ask for a correction, and approval changes the entry', async ({ open
   const { manager, newStaff } = organization.accounts;
   const entry = await recordOffSiteEntry(newStaff);
   const staffPage = await openApp(newStaff);
-  await openTab(staffPage, 'Profile');
-  await staffPage.getByRole('button', { name: 'My hours' }).click();
+  await staffPage.getByRole('button', { name: 'This week' }).click();
   if (workDate < getWeekStart(getToday())) await staffPage.getByRole('button', { name: 'Previous' }).click();
   await staffPage.getByRole('button', { name: /10:00 – 18:00/ }).click();
   await staffPage.getByRole('button', { name: 'Ask for a correction' }).click();
