@@ -53,7 +53,7 @@ test('finance in German on a small phone', async ({ openApp, demoOrganization: {
   await page.getByRole('button', { name: /^Finanzen/ }).click();
   await page
     .getByRole('button', { name: /€ Gewinn/ })
-    .first()
+    .nth(1)
     .click();
   await captureScreen(page, 'finance-de');
 

@@ -17,7 +17,7 @@ import { useLocale, useTranslation } from '../../../../i18n/useTranslation';
 import { createOptionalTextRule, createRequiredTextRule } from '../../../../utils/formRules';
 import { formatAmountInput } from '../../../../utils/money';
 import { joinDetails } from '../../../../utils/text';
-import { getCategoryIcon, getCategoryLabel, PRESET_CATEGORIES } from '../expenseCategories';
+import { getCategoryLabel, PRESET_CATEGORIES } from '../expenseCategories';
 import { createExpenseEdit, type Expense, type FinanceDay } from '../financeDay';
 import { useAmountRule } from '../useAmountRule';
 import { useDayEditor } from '../useDayEditor';
@@ -75,7 +75,6 @@ export function ExpenseSheet({ day, expense, isOpen, onClose }: Props) {
           name="amount"
           label={t('finance.amount', { currency })}
           keyboardType="decimal-pad"
-          autoFocus={!expense}
           selectTextOnFocus
         />
         <Controller
@@ -88,7 +87,6 @@ export function ExpenseSheet({ day, expense, isOpen, onClose }: Props) {
                   <Chip
                     key={category}
                     label={getCategoryLabel(category, t)}
-                    icon={getCategoryIcon(category)}
                     isSelected={category === field.value}
                     onPress={() => field.onChange(category)}
                   />

@@ -59,8 +59,8 @@ export function ProfitChart({ days, period, selectedDate }: Props) {
         width={`${slotPercent * BAR_WIDTH_RATIO}%`}
         height={height}
         rx={2}
-        fill={isLoss ? colors.danger : colors.primary}
-        opacity={isSelected ? 1 : 0.45}
+        fill={isLoss ? colors.alert : colors.primary}
+        opacity={isSelected || isLoss ? 1 : 0.5}
       />
     );
   }

@@ -44,7 +44,6 @@ export function RevenueSheet({ day, isOpen, onClose }: Props) {
         label={t('finance.amount', { currency })}
         hint={formatDate(day.date, 'long')}
         keyboardType="decimal-pad"
-        autoFocus
         selectTextOnFocus
         onSubmitEditing={submit}
       />
