@@ -30,7 +30,7 @@ type recurringShift struct {
 }
 
 var recurringShifts = []recurringShift{
-	{marta, harborBar, headWaiter, afternoon, "xx.xx.."},
+	{marta, harborBar, headWaiter, afternoon, "xxxxx.x"},
 	{ana, harborBar, bartender, evening, "....xx."},
 	{ana, cornerCafe, barista, morning, ".x....."},
 	{ana, cornerCafe, barista, afternoon, "..x...."},
