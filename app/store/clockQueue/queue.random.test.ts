@@ -157,6 +157,7 @@ test(`stores each event exactly once, in order and for its user, or shows it as 
 
     await simulation.runSequence();
 
+    const isInvalid = (clientId: string) => simulation.server.invalidClientIds.has(clientId);
     for (const userId of USER_IDS) {
       const record = await readRecord(userId);
       const refusedIds = record.events.map((event) => event.clientId);
@@ -166,6 +167,9 @@ test(`stores each event exactly once, in order and for its user, or shows it as 
         seed,
         storedEvents,
         pendingEvents: selectPendingEvents(record),
+        validRefusedEvents: record.events.filter(
+          (event) => !isInvalid(event.clientId) && !isInvalid(event.entry.clientId),
+        ),
         openClientId: selectOpenEntry(record)?.clientId,
       }).toEqual({
         seed,
@@ -173,6 +177,7 @@ test(`stores each event exactly once, in order and for its user, or shows it as 
           (event) => event.userId === userId && !refusedIds.includes(event.clientId),
         ),
         pendingEvents: [],
+        validRefusedEvents: [],
         openClientId: simulation.server.getOpenClientId(userId),
       });
       totals.storedCount += storedEvents.length;
