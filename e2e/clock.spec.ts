@@ -27,7 +27,7 @@ const API_PATTERN = `${API_URL}/**`;
 async function listEntries(account: Account) {
   const path = `/me/hours?from=${addDays(getToday(), -2)}&to=${addDays(getToday(), 1)}`;
   const hours: Schemas['OwnHours'] = await callApi(account, 'GET', path);
-  return hours.entries;
+  return hours.entries.map(({ entry }) => entry);
 }
 
 async function listStatuses(account: Account) {
