@@ -135,6 +135,21 @@ test('a cold start without network and with an expired token clocks in and out',
   await expect.poll(() => listStatuses(organization.accounts.staff), { timeout: 90_000 }).toEqual(['closed']);
 });
 
+test('a cold start without network shows a schedule that was never opened', async ({
+  openApp,
+  organization,
+}) => {
+  await publishShift(organization, new Date().toISOString());
+  const page = await openApp(organization.accounts.staff);
+  await waitForCachedText(page, 'positionName');
+  await blockApi(page);
+
+  await page.reload();
+  await openTab(page, 'Schedule');
+
+  await expect(page.getByText('1 shift · 8 h')).toBeVisible();
+});
+
 test('a clock-in whose response is lost is stored once', async ({ openApp, organization }) => {
   const page = await openApp(organization.accounts.newStaff);
   await page.route(`${API_URL}/time-entries`, (route) => route.fetch().then(() => route.abort()), {

@@ -5,10 +5,10 @@ const fix = { latitude: 52.52, longitude: 13.405, accuracyM: 20 };
 export const clockOwner: ClockOwner = { email: 'ana@example.com', timeZone: 'Europe/Berlin' };
 
 export function buildClockIn(clientId: string): ClockEvent {
-  const entry = { clientId, venueId: 'venue-1', venueName: 'Harbor Bar', clockInAt: '2026-10-14T15:56:00Z' };
+  const entry = { clientId, venueId: 'venue-1', venueName: 'Harbor Bar', clockInAt: '2024-10-14T15:56:00Z' };
   return { type: 'clockIn', clientId, entry, fix };
 }
 
 export function buildClockOut(clientId: string, entry: ClockEntry): ClockEvent {
-  return { type: 'clockOut', clientId, entry, clockOutAt: '2026-10-15T00:03:00Z', fix };
+  return { type: 'clockOut', clientId, entry, clockOutAt: '2024-10-15T00:03:00Z', fix };
 }

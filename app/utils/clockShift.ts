@@ -1,10 +1,8 @@
 import type { Schemas } from '../api/types';
-import { getTimeOfDayOf } from './date';
 
 type ShiftSummary = Schemas['ShiftSummary'];
 
 const HOUR_MS = 3_600_000;
-const QUARTER_HOUR_MS = HOUR_MS / 4;
 /** How long before its start a shift decides the venue of a clock-in. */
 const SHIFT_LEAD_TIME_MS = HOUR_MS;
 /** How long an entry may stay open before its clock-out counts as missed. */
@@ -55,21 +53,4 @@ export function getShiftProgress(shift: ShiftSummary, now: number): number {
 
 export function isClockOutMissed(clockInAt: string, now: number): boolean {
   return now - Date.parse(clockInAt) >= MAX_OPEN_DURATION_MS;
-}
-
-/**
- * Returns the instants within a day after `clockInAt` at which the wall clock reads `timeOfDay`. There are
- * two in the hour that a DST change repeats, and none in the hour that it skips.
- */
-export function listClockOutInstants(clockInAt: string, timeOfDay: string, timeZone: string): string[] {
-  const startTime = Date.parse(clockInAt);
-  // Every UTC offset is a multiple of a quarter of an hour, so the minutes fix the candidates.
-  const minuteOffset = (Number(timeOfDay.slice(3)) % 15) * 60_000;
-  const firstCandidate = startTime - (startTime % QUARTER_HOUR_MS) + minuteOffset;
-  return Array.from({ length: 24 * 4 + 1 }, (_, index) => firstCandidate + index * QUARTER_HOUR_MS)
-    .filter(
-      (time) =>
-        time > startTime && time <= startTime + 24 * HOUR_MS && getTimeOfDayOf(time, timeZone) === timeOfDay,
-    )
-    .map((time) => new Date(time).toISOString());
 }

@@ -66,7 +66,7 @@ test("shows a refused clock-in and its clock-out as one time with the clock-in's
   await queue.flushEvents();
 
   expect(selectRefusedTimes(queue.store.getState())).toEqual([
-    { ...clockIn.entry, clockOutAt: '2026-10-15T00:03:00Z', refusal: 'Too far' },
+    { ...clockIn.entry, clockOutAt: '2024-10-15T00:03:00Z', refusal: 'Too far' },
   ]);
 });
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildOpenEntry } from '../../../../dev/fake-api/clock';
-import { writeRecord } from '../../../store/clockQueue/record';
+import { readRecord, writeRecord } from '../../../store/clockQueue/record';
 import { buildClockIn, buildClockOut, clockOwner } from '../../../testing/clockEvents';
 import { findButton, pressButton, renderWithLocation, startClockApi } from '../../../testing/clockScreen';
 import { launchApp, navigateTo, setConnected } from '../../../testing/renderApp';
@@ -67,6 +67,23 @@ describe('a refused time', () => {
     expect(await findButton('Clock in')).toBeOnTheScreen();
   });
 
+  test('is replaced by a correction request', async () => {
+    await storeUnsentShift('Too far');
+    const fakeApi = await startClockApi();
+    await renderWithLocation(fakeApi);
+
+    await pressButton('Request correction');
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'No GPS in the basement');
+    await pressButton('Send request');
+
+    await waitFor(async () => expect((await readRecord('user-1')).events).toEqual([]));
+    expect(fakeApi.listRequests('post', '/correction-requests')[0]?.body).toMatchObject({
+      entryClientId: 'in-1',
+      clockInAt: '2024-10-14T15:56:00Z',
+      clockOutAt: '2024-10-15T00:03:00Z',
+    });
+  });
+
   test('is discarded after a confirmation', async () => {
     await storeUnsentShift('Too far');
     await renderWithLocation(await startClockApi());
@@ -80,8 +97,8 @@ describe('a refused time', () => {
 });
 
 describe('a missed clock-out', () => {
-  async function renderOverdueEntry() {
-    const fakeApi = await startClockApi({}, buildOpenEntry('overdue', '2024-10-14T15:56:00Z'));
+  async function renderOverdueEntry(clockInAt = '2024-10-14T15:56:00Z') {
+    const fakeApi = await startClockApi({}, buildOpenEntry('overdue', clockInAt));
     await renderWithLocation(fakeApi);
     await findButton('When did you leave?');
     return fakeApi;
@@ -114,6 +131,17 @@ describe('a missed clock-out', () => {
     await submitAnswer('02:00');
 
     expect(await findButton('Clock in')).toBeOnTheScreen();
+  });
+
+  test('offers both occurrences of a time that a DST change repeats', async () => {
+    await renderOverdueEntry('2024-10-26T18:00:00Z');
+
+    await pressButton('When did you leave?');
+    await pressButton(/^Left at/);
+    fireEvent.changeText(await screen.findByLabelText('HH:mm'), '02:30');
+
+    expect(await screen.findByRole('radio', { name: /6:30 worked/ })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /7:30 worked/ })).not.toBeChecked();
   });
 
   test('requires a time', async () => {

@@ -21,7 +21,7 @@ const failureIcons: Record<Failure, IconName> = {
 };
 
 const explanationPoints = [
-  { name: 'once', icon: 'finger-print-outline' },
+  { name: 'once', icon: 'hand-left-outline' },
   { name: 'noTracking', icon: 'eye-off-outline' },
   { name: 'retention', icon: 'trash-outline' },
 ] as const;
@@ -77,11 +77,9 @@ export function LocationFailureStep({ failure, onRetry }: { failure: Failure; on
   return (
     <>
       {header}
-      <View className="mb-1 rounded-xl bg-background px-4 py-3">
-        <Text variant="label" className="text-center">
-          {t(`clock.failure.${failure}.${Platform.OS === 'android' ? 'android' : 'ios'}`)}
-        </Text>
-      </View>
+      <Text variant="label" className="mb-2 px-2 text-center">
+        {t(`clock.failure.${failure}.${Platform.OS === 'android' ? 'android' : 'ios'}`)}
+      </Text>
       <Button icon="settings-outline" label={t('clock.openSettings')} onPress={openSettings} />
       <Button variant="tinted" label={t('common.retry')} onPress={onRetry} />
     </>

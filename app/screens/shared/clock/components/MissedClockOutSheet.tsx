@@ -16,8 +16,8 @@ import { useSubmit } from '../../../../hooks/useSubmit';
 import { useToast } from '../../../../hooks/useToast';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { ClockEntry } from '../../../../store/clockQueue/record';
-import { listClockOutInstants } from '../../../../utils/clockShift';
 import { countMinutes, getTimeOfDayOf } from '../../../../utils/date';
+import { resolveOccurrences, toEntryTimes } from '../../../../utils/entryTimes';
 import { formatDuration } from '../../../../utils/formatter';
 
 interface Props {
@@ -40,7 +40,7 @@ export function MissedClockOutSheet({ isOpen, entry, shiftEndAt, onClose, onSkip
   const schema = z.object({
     clockOutAt: z
       .string()
-      .min(1, t('clock.missed.timeRequired'))
+      .refine((instant) => Date.parse(instant) > Date.parse(entry.clockInAt), t('clock.missed.timeRequired'))
       .refine(isPastInstant, t('clock.missed.timeInFuture')),
   });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { clockOutAt: shiftEndAt ?? '' } });
@@ -98,6 +98,12 @@ export function MissedClockOutSheet({ isOpen, entry, shiftEndAt, onClose, onSkip
       <Button compact variant="plain" label={t('clock.missed.skip')} onPress={onSkip} />
     </Sheet>
   );
+}
+
+/** Returns the next instant after `clockInAt` with this wall-clock time; two if a DST change repeats it. */
+function listClockOutInstants(clockInAt: string, clockOutTime: string, timeZone: string) {
+  const times = { ...toEntryTimes(clockInAt, undefined, timeZone), clockOutTime };
+  return resolveOccurrences(times, timeZone).clockOutOccurrences.map((time) => new Date(time).toISOString());
 }
 
 function isPastInstant(instant: string) {
