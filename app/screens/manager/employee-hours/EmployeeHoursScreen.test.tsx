@@ -45,7 +45,7 @@ test('marks a voided entry and hides its flags', async () => {
   });
 
   expect(row).toHaveTextContent(/Voided/);
-  expect(row).not.toHaveTextContent(/Off-site/);
+  expect(row).not.toHaveTextContent(/off-site/);
 });
 
 test('does not offer managers to add an entry for themselves', async () => {

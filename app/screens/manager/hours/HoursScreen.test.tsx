@@ -147,7 +147,7 @@ test('opens the review of an item that blocks the export', async () => {
   await openHours(fakeApi);
 
   await pressButton('Export');
-  await pressButton(/Off-site/);
+  await pressButton(/off-site/);
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'TimeEntryDetail',
@@ -170,7 +170,7 @@ test('lists the items for which a lock is refused', async () => {
   await pressButton(/Lock payroll/);
   await pressButton('Lock');
 
-  expect(await screen.findByRole('button', { name: /Off-site/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /off-site/ })).toBeOnTheScreen();
 });
 
 test('requires a reason to reopen payroll', async () => {

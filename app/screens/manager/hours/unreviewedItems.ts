@@ -8,6 +8,6 @@ export function isRunningEntry(item: Schemas['UnreviewedItem']) {
 
 export function listReviewLabels(item: Schemas['UnreviewedItem'], t: Translate) {
   if (item.kind === 'correctionRequest') return [t('payroll.request.label')];
-  if (isRunningEntry(item)) return [t('payroll.status.open')];
-  return item.flags.map((flag) => t(`payroll.flag.${flag}`));
+  if (isRunningEntry(item)) return [t('timeReview.entryStatus.open')];
+  return item.flags.map((flag) => t(`timeReview.flag.${flag}`));
 }

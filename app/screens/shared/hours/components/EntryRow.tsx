@@ -60,12 +60,12 @@ export function EntryRow({ hoursEntry }: { hoursEntry: Schemas['HoursEntry'] }) 
         <View className="mt-0.5 flex-row flex-wrap gap-1">
           {entry.status !== 'closed' && (
             <Badge
-              label={t(`payroll.status.${entry.status}`)}
+              label={t(`timeReview.entryStatus.${entry.status}`)}
               tone={entry.status === 'open' ? 'success' : 'neutral'}
             />
           )}
           {flags.map((flag) => (
-            <Badge key={flag} label={t(`payroll.flag.${flag}`)} tone="warning" />
+            <Badge key={flag} label={t(`timeReview.flag.${flag}`)} tone="warning" />
           ))}
         </View>
       )}
