@@ -84,11 +84,13 @@ function ExportOptions({ filter, sheet }: { filter: HoursFilter; sheet: Schemas[
   return (
     <>
       <View accessible className="gap-0.5 rounded-xl bg-background px-3.5 py-3">
-        <Text variant="label">
-          {joinDetails(formatDateRange(sheet.from, sheet.to), formatMoney(sheet.totals.costCents))}
-        </Text>
+        <Text variant="label">{formatDateRange(sheet.from, sheet.to)}</Text>
         <Text variant="caption" color="muted">
-          {joinDetails(t('payroll.employeeCount', { count: sheet.rows.length }), sheet.venueNames.join(', '))}
+          {joinDetails(
+            formatMoney(sheet.totals.costCents),
+            t('payroll.employeeCount', { count: sheet.rows.length }),
+            sheet.venueNames.join(', '),
+          )}
         </Text>
       </View>
       {sheet.isPartial && (

@@ -22,6 +22,11 @@ import { CustomPeriodSheet } from './CustomPeriodSheet';
 
 const periodKinds: PeriodKind[] = ['week', 'month', 'custom'];
 
+/** Makes a range that needs two lines break after its dash. */
+function preventBreakInEndDate(range: string) {
+  return range.replace(/(– \S+) /, '$1\u00A0');
+}
+
 interface Props {
   period: DateRange;
   onChange: (period: DateRange) => void;
@@ -40,7 +45,8 @@ export function PeriodPicker({ period, onChange }: Props) {
     if (kind === 'month') return formatDate(period.from, 'monthYear');
     const year = period.to.slice(0, 4);
     const range = formatDateRange(period.from, period.to);
-    return today.startsWith(year) ? range : `${range} ${year}`;
+    const label = today.startsWith(year) ? range : `${range} ${year}`;
+    return hasLargeText ? label : preventBreakInEndDate(label);
   }
 
   function selectKind(selectedKind: PeriodKind) {
