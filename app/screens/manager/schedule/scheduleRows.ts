@@ -34,13 +34,11 @@ export function buildRows(week: ScheduleWeek, dates: string[], positionId?: stri
 
   return [
     { id: UNASSIGNED_ROW_ID, cells: buildCells(dates, listShifts(UNASSIGNED_ROW_ID).filter(hasPosition)) },
-    ...week.employees
-      .filter(isListed)
-      .map((employee) => ({
-        id: employee.id,
-        employee,
-        cells: buildCells(dates, listShifts(employee.id), employee),
-      })),
+    ...week.employees.filter(isListed).map((employee) => ({
+      id: employee.id,
+      employee,
+      cells: buildCells(dates, listShifts(employee.id), employee),
+    })),
   ];
 }
 
