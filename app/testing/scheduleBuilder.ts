@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { addScheduleRoutes } from '../../dev/fake-api/schedule';
 import type { Schemas } from '../api/types';
@@ -6,7 +7,8 @@ import { startFakeApi } from './fakeApi';
 import { navigateTo, renderApp } from './renderApp';
 
 /** Opens the builder as a manager on the week of 18 January 2027, and waits for its data. */
-export async function openBuilder(overrides: Partial<Schemas['ScheduleWeek']> = {}) {
+export async function openBuilder(overrides: Partial<Schemas['ScheduleWeek']> = {}, fontScale = 1) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale } });
   const fakeApi = await startFakeApi({ role: 'manager' });
   const week = addScheduleRoutes(fakeApi, overrides);
   await renderApp(fakeApi);

@@ -77,7 +77,7 @@ for (const locale of ['de', 'el']) {
     await captureScreen(page, `builder-small-${locale}`);
 
     await page
-      .getByRole('button', { name: /^(Offen|Ανοιχτές),/ })
+      .getByRole('button', { name: /^(Offen|Κενές),/ })
       .first()
       .click();
     await captureScreen(page, `builder-form-small-${locale}`);

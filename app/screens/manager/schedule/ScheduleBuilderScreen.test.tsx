@@ -137,6 +137,12 @@ test('shows the headcount per position in the day view', async () => {
   expect(await screen.findByText('1 × Bartender')).toBeOnTheScreen();
 });
 
+test('opens on the day view at a large font scale', async () => {
+  await openBuilder({}, 2);
+
+  expect(screen.getByText('Not scheduled')).toBeOnTheScreen();
+});
+
 test('adds several open shifts on several days from one sheet', async () => {
   const { week } = await openBuilder();
   await pressControl('button', /^Open shifts, Friday/);

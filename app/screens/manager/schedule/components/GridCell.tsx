@@ -57,9 +57,11 @@ function ShiftTile({ firstShift, shifts }: { firstShift: Shift; shifts: Shift[] 
     );
   }
   const { tone } = getShiftAppearance(firstShift.templateName);
+  // A shift with custom times is gray like a day off, so it is outlined.
+  const publishedBorder = firstShift.templateName ? 'none' : 'solid';
   return (
     <>
-      <Tile tone={tone} border={shifts.some(isDraft) ? 'dashed' : 'none'}>
+      <Tile tone={tone} border={shifts.some(isDraft) ? 'dashed' : publishedBorder}>
         <TileText tone={tone} text={startTime} />
         <TileText tone={tone} text={countLabel ?? formatCompactTime(firstShift.endAt, formatter)} />
       </Tile>

@@ -14,7 +14,7 @@ import type { CellActions } from '../useCellActions';
 import { useNameColumnWidth } from '../useNameColumnWidth';
 import { GridCell } from './GridCell';
 
-/** Below this width of the name column, names use the smallest font and two lines. */
+/** Below this width of the name column, names use the smallest font. */
 const NARROW_NAME_WIDTH = 72;
 
 interface Props {
@@ -37,7 +37,7 @@ export const GridRow = memo(function GridRow({ row, cellActions }: Props) {
   const rowName = row.employee?.displayName ?? t('builder.unassignedShifts');
   return (
     <View className={`min-h-control flex-row border-b border-border ${row.employee ? '' : 'bg-background'}`}>
-      <View className={`justify-center py-0.5 ${isNarrow ? 'pl-1.5' : 'pl-3'}`} style={{ width: nameWidth }}>
+      <View className={`justify-center py-0.5 ${isNarrow ? 'pl-1' : 'pl-3'}`} style={{ width: nameWidth }}>
         {row.employee ? (
           <EmployeeLabel employee={row.employee} isNarrow={isNarrow} />
         ) : (
@@ -53,7 +53,7 @@ export const GridRow = memo(function GridRow({ row, cellActions }: Props) {
           aria-label={describeCell(rowName, cell, t, formatter)}
           onPress={() => cellActions.pressCell(row, cell)}
           onLongPress={() => cellActions.openCell(row, cell)}
-          className="flex-1 px-px py-[3px] active:opacity-50"
+          className="flex-1 px-[1.5px] py-[3px] active:opacity-50"
         >
           <GridCell cell={cell} employee={row.employee} />
         </Pressable>
@@ -73,7 +73,9 @@ function EmployeeLabel({ employee, isNarrow }: { employee: Employee; isNarrow: b
       <Text
         variant={isNarrow ? 'micro' : 'captionStrong'}
         color={employee.isSchedulable ? 'text' : 'muted'}
-        numberOfLines={isNarrow ? 2 : 1}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.8}
         maxFontSizeMultiplier={1.2}
       >
         {abbreviateName(employee.displayName)}

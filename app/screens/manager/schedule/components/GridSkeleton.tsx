@@ -20,7 +20,7 @@ export function GridSkeleton() {
               <Skeleton className="h-2 w-1/2 rounded-full" />
             </View>
             {Array.from({ length: 7 }, (_cell, dayIndex) => (
-              <View key={dayIndex} className="flex-1 px-px py-[3px]">
+              <View key={dayIndex} className="flex-1 px-[1.5px] py-[3px]">
                 {(rowIndex + dayIndex) % 3 > 0 && <Skeleton className="grow rounded-lg opacity-60" />}
               </View>
             ))}

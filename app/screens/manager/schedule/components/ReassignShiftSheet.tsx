@@ -82,6 +82,7 @@ function CandidateList({ shift, candidates, onReassigned, onClose }: ListProps) 
           formatDate(shift.date, 'short'),
           formatTimeRange(shift.startAt, shift.endAt),
           shift.positionName,
+          shift.userName,
         )}
       </Text>
       {candidates.length === 0 && <Banner tone="warning" message={t('builder.reassign.nobodyFree')} />}
