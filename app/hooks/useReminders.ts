@@ -9,6 +9,7 @@ import { navigationRef } from '../navigation/NavigationRoot';
 import { useSession } from '../store/session';
 import { addDays, getDateOf } from '../utils/date';
 import { buildReminders } from '../utils/reminders';
+import { useClockStatus } from './useClock';
 import { useFormatter } from './useFormatter';
 import { useReminderPermission } from './useReminderPermission';
 
@@ -22,7 +23,7 @@ export function useReminders() {
   const { reminderScheduler } = useServices();
   const isGranted = useReminderPermission().permission === 'granted';
   const shifts = useUpcomingShifts(isGranted);
-  const openEntry = null;
+  const { openEntry } = useClockStatus();
 
   useEffect(() => {
     if (!isGranted || !shifts) return;

@@ -32,6 +32,7 @@ const ownLinks = [
   { route: 'MySchedule', titleKey: 'account.more.mySchedule', icon: 'calendar-outline', tone: 'violet' },
   { route: 'MyHours', titleKey: 'account.more.myHours', icon: 'time-outline', tone: 'primary' },
   { route: 'MyRequests', titleKey: 'account.more.daysOff', icon: 'sunny-outline', tone: 'warning' },
+  { route: 'Availability', titleKey: 'availability.title', icon: 'repeat', tone: 'teal' },
   { route: 'ReportIssue', titleKey: 'account.more.report', icon: 'megaphone-outline', tone: 'danger' },
 ] as const;
 

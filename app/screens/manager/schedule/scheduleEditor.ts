@@ -13,6 +13,7 @@ import { toChanges, toCreateRequests, toFormValues } from './shiftForm';
 type UndoStep =
   | { type: 'delete'; shiftKeys: string[] }
   | { type: 'recreate'; drafts: Shift[] }
+  | { type: 'unassign'; shiftKeys: string[] }
   | { type: 'revert'; draft: Shift };
 
 interface EditorState {
@@ -82,6 +83,13 @@ export function createScheduleEditor({ queryClient, venueId, week, templates, ti
     }));
   }
 
+  async function sendUndoAutoFill(drafts: Shift[]) {
+    const assigned = drafts.map(({ id, version }) => ({ id, version }));
+    await api.post('/shifts/auto-fill/undo', { body: { venueId, week, assigned } });
+    // An earlier undo step may follow at once, and needs the drafts' new versions.
+    await queryClient.refetchQueries({ queryKey });
+  }
+
   /** Reusing the draft's key as `clientId` keeps earlier undo steps valid after it is recreated. */
   function toRecreateRequests(draft: Shift) {
     const requests = toCreateRequests(toFormValues(draft, timeZone), venueId, templates);
@@ -93,6 +101,7 @@ export function createScheduleEditor({ queryClient, venueId, week, templates, ti
   async function applyUndoStep(step: UndoStep) {
     if (step.type === 'delete') return sendDelete(findDrafts(step.shiftKeys));
     if (step.type === 'recreate') return sendCreate(step.drafts.flatMap(toRecreateRequests));
+    if (step.type === 'unassign') return sendUndoAutoFill(findDrafts(step.shiftKeys));
     const [current] = findDrafts([getShiftKey(step.draft)]);
     if (!current) return;
     const changes = toChanges(toFormValues(current, timeZone), toFormValues(step.draft, timeZone), templates);
@@ -148,6 +157,17 @@ export function createScheduleEditor({ queryClient, venueId, week, templates, ti
         const result = await api.post('/shifts/copy', { body: { venueId, week } });
         await queryClient.refetchQueries({ queryKey });
         if (result.shiftIds.length > 0) pushUndoStep({ type: 'delete', shiftKeys: result.shiftIds });
+        return result;
+      }),
+
+    autoFillWeek: () =>
+      enqueueWrite(async () => {
+        const result = await api.post('/shifts/auto-fill', { body: { venueId, week } });
+        await queryClient.refetchQueries({ queryKey });
+        const assignedIds = new Set(result.assigned.map(({ id }) => id));
+        const shifts = queryClient.getQueryData(queryKey)?.items ?? [];
+        const shiftKeys = shifts.filter(({ id }) => assignedIds.has(id)).map(getShiftKey);
+        if (shiftKeys.length > 0) pushUndoStep({ type: 'unassign', shiftKeys });
         return result;
       }),
 

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../../api/types';
+import { listUnavailablePeriods, type UnavailablePeriod } from '../../../utils/availability';
 import type { Employee, ScheduleWeek, Shift } from './scheduleWeek';
 
 export const UNASSIGNED_ROW_ID = 'unassigned';
@@ -8,6 +9,7 @@ export interface ScheduleCell {
   shifts: Shift[];
   dayOff?: Schemas['ScheduleDayOff'];
   busyPeriods: Schemas['BusyPeriod'][];
+  unavailablePeriods: UnavailablePeriod[];
 }
 
 export interface ScheduleRow {
@@ -48,6 +50,7 @@ function buildCells(dates: string[], shifts: Shift[], employee?: Employee): Sche
     shifts: shifts.filter((shift) => shift.date === date),
     dayOff: employee?.dayOffs.find(({ from, to }) => from <= date && date <= to),
     busyPeriods: employee?.busyPeriods.filter((period) => period.date === date) ?? [],
+    unavailablePeriods: listUnavailablePeriods(employee?.availability, date),
   }));
 }
 

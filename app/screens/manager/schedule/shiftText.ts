@@ -1,8 +1,9 @@
 import type { Schemas } from '../../../api/types';
 import type { Translate } from '../../../i18n/translate';
+import { describeUnavailability } from '../../../utils/availability';
 import { formatDuration, type Formatter } from '../../../utils/formatter';
 import type { ScheduleCell } from './scheduleRows';
-import { isDraft, type Shift } from './scheduleWeek';
+import { isDraft, type Employee, type Shift } from './scheduleWeek';
 
 /** Formats minutes as "32 h" or "32:15 h". */
 export function formatHours(minutes: number, t: Translate) {
@@ -27,12 +28,22 @@ export function describeWarning({ type, durationMinutes = 0 }: Schemas['ShiftWar
 }
 
 /** Returns the reasons why the cell's employee may not be available. */
-export function describeAbsences({ dayOff, busyPeriods }: ScheduleCell, t: Translate, formatter: Formatter) {
+export function describeAbsences(cell: ScheduleCell, t: Translate, formatter: Formatter) {
+  const { dayOff, busyPeriods, unavailablePeriods } = cell;
   const busyTexts = busyPeriods.map(({ startAt, endAt }) =>
     t('builder.conflict.busy', { times: formatter.formatTimeRange(startAt, endAt) }),
   );
-  if (!dayOff) return busyTexts;
-  return [t(dayOff.isApproved ? 'builder.conflict.dayOff' : 'builder.warning.pendingDayOff'), ...busyTexts];
+  const dayOffText =
+    dayOff && t(dayOff.isApproved ? 'builder.conflict.dayOff' : 'builder.warning.pendingDayOff');
+  const texts = [dayOffText, ...busyTexts, describeUnavailability(unavailablePeriods, t, formatter)];
+  return texts.filter((text) => text !== undefined);
+}
+
+export function describePreferredHours({ availability }: Employee, t: Translate, formatter: Formatter) {
+  const minutes = availability?.preferredWeeklyMinutes;
+  return minutes
+    ? t('availability.preferredHours.summary', { hours: formatter.formatNumber(minutes / 60) })
+    : undefined;
 }
 
 function describeShift(shift: Shift, t: Translate, formatter: Formatter) {

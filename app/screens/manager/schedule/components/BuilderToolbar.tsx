@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../../../components/Button';
@@ -13,6 +14,7 @@ interface Props {
   shiftCount: number;
   draftCount: number;
   isCopying: boolean;
+  autoFillButton: ReactNode;
   onAddCustom: () => void;
   /** Undefined when there is nothing to undo. */
   onUndo?: () => void;
@@ -59,14 +61,17 @@ export function BuilderToolbar(props: Props) {
             className="flex-1"
           />
         ) : (
-          <Button
-            compact
-            variant={draftCount > 0 ? 'primary' : 'secondary'}
-            label={draftCount > 0 ? t('builder.publish.actionWithCount', { total: draftCount }) : idleLabel}
-            disabled={draftCount === 0}
-            onPress={onPublish}
-            className="flex-1"
-          />
+          <>
+            {props.autoFillButton}
+            <Button
+              compact
+              variant={draftCount > 0 ? 'primary' : 'secondary'}
+              label={draftCount > 0 ? t('builder.publish.actionWithCount', { total: draftCount }) : idleLabel}
+              disabled={draftCount === 0}
+              onPress={onPublish}
+              className="shrink grow"
+            />
+          </>
         )}
       </View>
     </View>

@@ -13,7 +13,7 @@ import { useTranslation } from '../../../../i18n/useTranslation';
 import { joinDetails } from '../../../../utils/text';
 import { countHeadsByPosition, type ScheduleRow } from '../scheduleRows';
 import { getShiftKey, type Shift } from '../scheduleWeek';
-import { describeAbsences, formatHours } from '../shiftText';
+import { describeAbsences, describePreferredHours, formatHours } from '../shiftText';
 import type { CellActions } from '../useCellActions';
 import { ShiftRow } from './ShiftRow';
 
@@ -73,6 +73,7 @@ export function DayView({ date, rows, cellActions, onPressShift, onShowWeek }: P
                 title={employee.displayName}
                 subtitle={joinDetails(
                   t('builder.hoursThisWeek', { duration: formatHours(employee.plannedMinutes, t) }),
+                  describePreferredHours(employee, t, formatter),
                   ...describeAbsences(cell, t, formatter),
                 )}
                 leading={<Avatar name={employee.displayName} />}

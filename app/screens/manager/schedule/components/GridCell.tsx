@@ -8,6 +8,7 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { getShiftAppearance } from '../../../../theme/shiftAppearance';
 import type { Tone } from '../../../../theme/theme';
+import { isWholeDay } from '../../../../utils/availability';
 import type { ScheduleCell } from '../scheduleRows';
 import { hasConflict, isDraft, type Employee, type Shift } from '../scheduleWeek';
 import { formatCompactTime } from '../shiftText';
@@ -35,6 +36,13 @@ export function GridCell({ cell, employee }: { cell: ScheduleCell; employee: Emp
         <TileText tone="neutral" text={t('builder.cell.busy')} />
         <TileText tone="neutral" text={formatCompactTime(firstBusyPeriod.startAt, formatter)} />
       </Tile>
+    );
+  }
+  if (cell.unavailablePeriods.length > 0) {
+    return (
+      <View className="grow items-center justify-center rounded-lg bg-background">
+        <Icon name={cell.unavailablePeriods.some(isWholeDay) ? 'ban-outline' : 'time-outline'} size={16} />
+      </View>
     );
   }
   return (

@@ -13,6 +13,7 @@ import { useBuilderSheets } from '../useBuilderSheets';
 import { useCellActions } from '../useCellActions';
 import { useScheduleEditor } from '../useScheduleEditor';
 import type { ViewSettings } from '../useViewSettings';
+import { AutoFillButton } from './AutoFillButton';
 import { BuilderMenu, type MenuAction, type MenuState } from './BuilderMenu';
 import { BuilderSheets } from './BuilderSheets';
 import { BuilderToolbar } from './BuilderToolbar';
@@ -64,12 +65,16 @@ export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) 
     editor.undoLastChange().then(() => toast.showSuccess(t('builder.undone')), toast.showError);
   }
 
+  function addUnassignedShifts() {
+    cellActions.openNewShiftForm({ id: UNASSIGNED_ROW_ID }, selectedDate);
+  }
+
   const menuActions: MenuAction[] = [
     { label: t('builder.copy.action'), icon: 'copy-outline', onPress: copy.mutate },
     {
       label: t('builder.menu.addUnassigned'),
       icon: 'people-outline',
-      onPress: () => cellActions.openNewShiftForm({ id: UNASSIGNED_ROW_ID }, selectedDate),
+      onPress: addUnassignedShifts,
     },
   ];
   if (drafts.length > 0)
@@ -100,6 +105,15 @@ export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) 
         shiftCount={schedule.items.length}
         draftCount={drafts.length}
         isCopying={copy.isPending}
+        autoFillButton={
+          <AutoFillButton
+            editor={editor}
+            drafts={drafts}
+            onAddUnassigned={addUnassignedShifts}
+            onAssign={sheets.openReassign}
+            onUndo={undoLastChange}
+          />
+        }
         onAddCustom={() => cellActions.openNewShiftForm(undefined, selectedDate)}
         onUndo={canUndo ? undoLastChange : undefined}
         onCopy={schedule.previousWeekShiftCount > 0 ? copy.mutate : undefined}

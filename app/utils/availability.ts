@@ -1,0 +1,32 @@
+import type { Schemas } from '../api/types';
+import type { Translate } from '../i18n/translate';
+import { toUtcMidnight } from './date';
+import type { Formatter } from './formatter';
+
+export type UnavailablePeriod = Schemas['UnavailablePeriod'];
+
+/** Returns 1 for Monday through 7 for Sunday. */
+export function getIsoWeekday(date: string) {
+  return toUtcMidnight(date).getUTCDay() || 7;
+}
+
+/** Returns the periods that start on the weekday of `date`. */
+export function listUnavailablePeriods(availability: Schemas['Availability'] | undefined, date: string) {
+  const weekday = getIsoWeekday(date);
+  return availability?.unavailablePeriods.filter((period) => period.weekday === weekday) ?? [];
+}
+
+export function isWholeDay(period: UnavailablePeriod) {
+  return period.startTime === undefined;
+}
+
+/** Describes one weekday's periods, or returns undefined if there are none. */
+export function describeUnavailability(periods: UnavailablePeriod[], t: Translate, formatter: Formatter) {
+  if (periods.length === 0) return undefined;
+  if (periods.some(isWholeDay)) return t('availability.unavailableAllDay');
+  const ranges = periods.map(
+    ({ startTime = '', endTime = '' }) =>
+      `${formatter.formatTimeOfDay(startTime)} – ${formatter.formatTimeOfDay(endTime)}`,
+  );
+  return t('availability.unavailableAt', { times: ranges.join(', ') });
+}
