@@ -4,9 +4,11 @@ import { createNotificationStandIns, FakeReminderScheduler } from '../../dev/sta
 import type { Schemas } from '../api/types';
 import { navigationRef } from '../navigation/NavigationRoot';
 import type { ReminderPermission } from '../services/notificationTypes';
+import { getClockQueue } from '../store/clockQueue/queue';
 import { endSession } from '../store/session';
+import { buildClockIn, clockOwner } from '../testing/clockEvents';
 import { startFakeApi } from '../testing/fakeApi';
-import { navigateTo, renderApp } from '../testing/renderApp';
+import { navigateTo, renderApp, setConnected } from '../testing/renderApp';
 
 const futureShift: Schemas['ShiftSummary'] = {
   id: 'shift-1',
@@ -68,6 +70,18 @@ test('removes shift reminders when their toggle is turned off', async () => {
   fireEvent(screen.getByRole('switch', { name: 'Shift reminder' }), 'valueChange', false);
 
   await waitForReminderCount(0);
+});
+
+test('adds a clock-out reminder for a clock-in made offline', async () => {
+  const { fakeApi, reminderScheduler, waitForReminderCount } = await renderWithShift();
+  await setConnected(fakeApi, false);
+  const clockIn = buildClockIn('entry-1');
+  clockIn.entry.clockInAt = new Date().toISOString();
+
+  await act(() => getClockQueue('user-1').appendEvent(clockIn, clockOwner));
+
+  await waitForReminderCount(2);
+  expect(reminderScheduler.reminders[0]?.body).toMatch(/still clocked in at Harbor Bar/);
 });
 
 test('clears reminders at sign-out', async () => {

@@ -98,6 +98,7 @@ func (s Seeder) createOrganization(ctx context.Context, emailSuffix string, incl
 		}
 	}
 	if includeActivity {
+		data.addAvailability()
 		data.addDayOffs()
 		data.addEntries(data.addShifts())
 		data.addShiftTransfers()
