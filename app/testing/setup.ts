@@ -10,6 +10,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// A throttled write would store one test's query cache during the next test.
+jest.mock('@tanstack/query-async-storage-persister', () => {
+  const { createAsyncStoragePersister } = jest.requireActual('@tanstack/query-async-storage-persister');
+  return {
+    createAsyncStoragePersister: (options: object) =>
+      createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+  };
+});
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({
