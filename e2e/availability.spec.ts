@@ -65,7 +65,9 @@ test('one undo reopens all the shifts that auto-fill assigned', async ({ openApp
 });
 
 test('auto-fill says why a shift stays open', async ({ openApp, organization }) => {
-  await callApi(organization.accounts.staff, 'PUT', '/me/availability', { unavailablePeriods: [{ weekday: 1 }] });
+  await callApi(organization.accounts.staff, 'PUT', '/me/availability', {
+    unavailablePeriods: [{ weekday: 1 }],
+  });
   await createUnassignedDrafts(organization, 3);
   const page = await openApp(organization.accounts.manager);
   await openBuilder(page);

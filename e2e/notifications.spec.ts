@@ -13,7 +13,10 @@ async function reloadUntilLive(page: Page) {
   await Promise.all([page.waitForResponse(`${API_URL}/notifications`), page.reload()]);
 }
 
-test('acceptance 12: a language change applies at once and survives a restart', async ({ openApp, organization }) => {
+test('acceptance 12: a language change applies at once and survives a restart', async ({
+  openApp,
+  organization,
+}) => {
   const { staff } = organization.accounts;
   const page = await openApp(staff);
   await openTab(page, 'Profile');
@@ -45,7 +48,10 @@ test('earlier notifications are shown in the chosen language', async ({ openApp,
   await expect(page.getByRole('button', { name: /^Ungelesen: .*Schicht.*Harbor Bar/ })).toBeVisible();
 });
 
-test('a publish shows a banner that opens the schedule, without a pull', async ({ openApp, organization }) => {
+test('a publish shows a banner that opens the schedule, without a pull', async ({
+  openApp,
+  organization,
+}) => {
   await createDrafts(organization, [{}]);
   const page = await openApp(organization.accounts.staff);
   await reloadUntilLive(page);
@@ -110,7 +116,10 @@ test('a password change signs out the user’s other open phone', async ({ openA
   const { staff } = organization.accounts;
   const page = await openApp(staff);
 
-  await callApi(staff, 'PUT', '/me/password', { currentPassword: staff.password, newPassword: 'another password' });
+  await callApi(staff, 'PUT', '/me/password', {
+    currentPassword: staff.password,
+    newPassword: 'another password',
+  });
 
   await expect(page.getByText('Your session has ended. Please sign in again.')).toBeVisible();
 });

@@ -36,14 +36,14 @@ func TestUnreadEmail_UnreadForTenMinutes_IsSentWithTitleAndBody(t *testing.T) {
 func TestUnreadEmail_SeveralUnread_AreSentTogetherInTheRecipientsLanguage(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()
-	fixture.Staff.Patch("/me", testkit.Object{"locale": "pl"}).RequireSuccess()
+	fixture.Staff.Patch("/me", testkit.Object{"locale": "de"}).RequireSuccess()
 	notifyUsers(fixture, buildPublishMessage(1), fixture.Staff)
 	notifyUsers(fixture, buildPublishMessage(2), fixture.Staff)
 	enqueueEmailsAfter(fixture, 10*time.Minute)
 
 	fixture.StartWorkers()
 
-	assert.Equal(t, "2 nowe powiadomienia w Tapshift", fixture.WaitForMail().Subject)
+	assert.Equal(t, "2 Neuigkeiten in Tapshift", fixture.WaitForMail().Subject)
 }
 
 func TestUnreadEmail_ReadAfterItWasQueued_IsOmitted(t *testing.T) {

@@ -13,7 +13,8 @@ async function openAvailability(initial: Schemas['Availability'] = { unavailable
   fakeApi.on('put', '/me/availability', ({ body }) => (availability = body));
   await renderApp(fakeApi);
   await navigateTo('Availability');
-  const waitForSaved = (expected: Schemas['Availability']) => waitFor(() => expect(availability).toEqual(expected));
+  const waitForSaved = (expected: Schemas['Availability']) =>
+    waitFor(() => expect(availability).toEqual(expected));
   return { fakeApi, waitForSaved };
 }
 
@@ -24,12 +25,17 @@ async function pressControl(role: 'button' | 'radio', name: string | RegExp) {
 test('shows each weekday’s times and the preferred hours', async () => {
   await openAvailability({ unavailablePeriods: [tuesdayMorning], preferredWeeklyMinutes: 1200 });
 
-  expect(await screen.findByRole('button', { name: /Tuesday/ })).toHaveTextContent(/Can’t work 08:00 – 12:00/);
+  expect(await screen.findByRole('button', { name: /Tuesday/ })).toHaveTextContent(
+    /Can’t work 08:00 – 12:00/,
+  );
   expect(screen.getByText('20 h a week')).toBeOnTheScreen();
 });
 
 test('saves a whole day and keeps everything else', async () => {
-  const { waitForSaved } = await openAvailability({ unavailablePeriods: [tuesdayMorning], preferredWeeklyMinutes: 1200 });
+  const { waitForSaved } = await openAvailability({
+    unavailablePeriods: [tuesdayMorning],
+    preferredWeeklyMinutes: 1200,
+  });
 
   await pressControl('button', /Sunday/);
   await pressControl('radio', 'Not at all');
@@ -82,7 +88,10 @@ test('clears the preference when the field is emptied', async () => {
 
 test('keeps the input and says why when saving fails', async () => {
   const { fakeApi } = await openAvailability();
-  fakeApi.fail('put', '/me/availability', 500, { code: 'internal', message: 'Something went wrong on our side.' });
+  fakeApi.fail('put', '/me/availability', 500, {
+    code: 'internal',
+    message: 'Something went wrong on our side.',
+  });
   await pressControl('button', /Preferred hours/);
 
   fireEvent.changeText(await screen.findByLabelText('Hours a week'), '20');

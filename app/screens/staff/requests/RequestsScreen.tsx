@@ -21,8 +21,18 @@ export function RequestsScreen() {
   const dayOffsQuery = useOwnDayOffHistory();
   const claimableCount = useClaimableShifts().data?.length ?? 0;
 
+  const availabilityLink = (
+    <Button
+      compact
+      variant="plain"
+      icon="repeat"
+      label={t('availability.title')}
+      onPress={() => navigation.navigate('Availability')}
+      className="-mr-4 shrink"
+    />
+  );
   const header = (
-    <ScreenHeader title={t('common.tab.requests')}>
+    <ScreenHeader title={t('common.tab.requests')} trailing={availabilityLink}>
       <SegmentedControl
         value={section}
         options={[

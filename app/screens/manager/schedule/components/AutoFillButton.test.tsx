@@ -8,7 +8,10 @@ const unassignedDraft = buildScheduleShift({ userId: undefined, userName: undefi
 
 async function runAutoFillWithReasons(reasons: Schemas['UnfilledReason'][]) {
   const { fakeApi } = await openBuilder({ items: [unassignedDraft] });
-  fakeApi.on('post', '/shifts/auto-fill', () => ({ assigned: [], unfilled: [{ ...unassignedDraft, reasons }] }));
+  fakeApi.on('post', '/shifts/auto-fill', () => ({
+    assigned: [],
+    unfilled: [{ ...unassignedDraft, reasons }],
+  }));
   await pressControl('button', 'Auto-fill');
 }
 
@@ -33,7 +36,9 @@ test('undoes an auto-fill in one request', async () => {
 
   await pressControl('button', 'Undo');
 
-  await waitFor(() => expect(fakeApi.listRequests('post', '/shifts/auto-fill/undo')).toMatchObject([{ body: { assigned } }]));
+  await waitFor(() =>
+    expect(fakeApi.listRequests('post', '/shifts/auto-fill/undo')).toMatchObject([{ body: { assigned } }]),
+  );
 });
 
 test('lists the reasons of a shift that stays unassigned', async () => {
@@ -49,7 +54,11 @@ test('says when no one holds the position', async () => {
 });
 
 test('names an employee’s unavailable day in its grid cell', async () => {
-  await openBuilder({ employees: [buildEmployee({ availability: { unavailablePeriods: [{ weekday: 7 }] } })] });
+  await openBuilder({
+    employees: [buildEmployee({ availability: { unavailablePeriods: [{ weekday: 7 }] } })],
+  });
 
-  expect(await screen.findByRole('button', { name: /^Ben Keller, Sunday.*Can’t work this day/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Ben Keller, Sunday.*Can’t work this day/ }),
+  ).toBeOnTheScreen();
 });
