@@ -20,13 +20,13 @@ export function isWholeDay(period: UnavailablePeriod) {
   return period.startTime === undefined;
 }
 
-/** Describes one weekday's periods, or returns undefined if there are none. */
+/** Returns one text per period of a weekday. */
 export function describeUnavailability(periods: UnavailablePeriod[], t: Translate, formatter: Formatter) {
-  if (periods.length === 0) return undefined;
-  if (periods.some(isWholeDay)) return t('availability.unavailableAllDay');
-  const ranges = periods.map(
-    ({ startTime = '', endTime = '' }) =>
-      `${formatter.formatTimeOfDay(startTime)} – ${formatter.formatTimeOfDay(endTime)}`,
+  return periods.map(({ startTime, endTime }) =>
+    startTime && endTime
+      ? t('availability.unavailableAt', {
+          times: `${formatter.formatTimeOfDay(startTime)} – ${formatter.formatTimeOfDay(endTime)}`,
+        })
+      : t('availability.unavailableAllDay'),
   );
-  return t('availability.unavailableAt', { times: ranges.join(', ') });
 }

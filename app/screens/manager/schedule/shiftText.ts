@@ -35,7 +35,7 @@ export function describeAbsences(cell: ScheduleCell, t: Translate, formatter: Fo
   );
   const dayOffText =
     dayOff && t(dayOff.isApproved ? 'builder.conflict.dayOff' : 'builder.warning.pendingDayOff');
-  const texts = [dayOffText, ...busyTexts, describeUnavailability(unavailablePeriods, t, formatter)];
+  const texts = [dayOffText, ...busyTexts, ...describeUnavailability(unavailablePeriods, t, formatter)];
   return texts.filter((text) => text !== undefined);
 }
 

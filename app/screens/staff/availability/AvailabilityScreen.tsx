@@ -97,7 +97,8 @@ function AvailabilityEditor({ availability }: { availability: Schemas['Availabil
               leading={<IconCircle {...statusAppearances[getDayStatus(periods)]} />}
               title={formatWeekday(date)}
               subtitle={
-                describeUnavailability(periods, t, formatter) ?? t('availability.day.status.available')
+                describeUnavailability(periods, t, formatter).join('\n') ||
+                t('availability.day.status.available')
               }
               onPress={() => openDay(date)}
             />

@@ -59,7 +59,9 @@ export function DayForm({ date, availability, onSave }: Props) {
           />
         ))}
       </ChipGroup>
-      <Text color="muted">{t(`availability.day.hint.${status.value}`)}</Text>
+      <Text variant={status.value === 'partial' ? 'heading' : 'body'} className="mt-1">
+        {t(`availability.day.hint.${status.value}`)}
+      </Text>
       {status.value === 'partial' && (
         <>
           {fields.map(({ id }, index) => (
