@@ -27,7 +27,7 @@ const (
 var linkLifetimes = map[LinkPurpose]time.Duration{PurposeReset: time.Hour, PurposeInvitation: 7 * 24 * time.Hour}
 
 // SetPasswordPath is the path of the page that a set-password link opens.
-const SetPasswordPath = "/admin/set-password" //nolint:gosec // A URL path, not a credential.
+const SetPasswordPath = "/admin/set-password"
 
 // ErrInvalidPasswordToken means that a link is unknown, expired, revoked or already used.
 var ErrInvalidPasswordToken = apperror.New(apperror.Invalid, "invalid_password_token")
