@@ -97,14 +97,14 @@ test('German on a small phone', async ({ openApp, demoOrganization }) => {
   await openTab(staffPage, 'Dienstplan');
   await captureScreen(staffPage, 'my-schedule-de');
 
-  await openTab(staffPage, 'Anfragen');
+  await openTab(staffPage, 'Anträge');
   await captureScreen(staffPage, 'requests-de');
 
-  await clickButton(staffPage, 'Freie Tage anfragen');
+  await clickButton(staffPage, 'Freie Tage beantragen');
   await captureScreen(staffPage, 'day-off-form-de');
 
   const ownerPage = await openApp(owner, SMALL_PHONE);
   await ownerPage.getByRole('tablist').last().getByRole('tab').nth(3).click();
-  await ownerPage.getByRole('tab', { name: /^Anfragen/ }).click();
+  await ownerPage.getByRole('tab', { name: /^Anträge/ }).click();
   await captureScreen(ownerPage, 'requests-inbox-de');
 });

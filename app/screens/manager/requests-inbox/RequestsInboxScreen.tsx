@@ -24,6 +24,8 @@ export function RequestsInboxScreen() {
   const openRequests = useOpenRequests(venueId);
   const decidedQuery = useVenueDayOffs(venueId, ['approved', 'rejected', 'cancelled']);
 
+  const refetchAll = () => Promise.all([openRequests.refetch(), decidedQuery.refetch()]);
+
   const footer = (
     <Button
       compact
@@ -34,7 +36,7 @@ export function RequestsInboxScreen() {
     />
   );
   const openRequestsView = (
-    <QueryView query={openRequests}>
+    <QueryView query={{ ...openRequests, refetch: refetchAll }}>
       {({ dayOffs, transfers, corrections }) => (
         <>
           {dayOffs.length + transfers.length + corrections.length === 0 && (

@@ -1,6 +1,11 @@
+import type { Schemas } from '../../../api/types';
 import { usePendingCorrectionRequests } from '../../../hooks/useCorrectionRequests';
 import { useVenueDayOffs } from '../../../hooks/useDayOffs';
 import { useVenueActiveTransfers } from '../../../hooks/useShiftTransfers';
+
+function sortBySoonest(dayOffs: Schemas['DayOff'][]) {
+  return [...dayOffs].sort((a, b) => a.from.localeCompare(b.from));
+}
 
 /** Reads the three kinds of open request as one query, so that a failure of any of them is shown. */
 export function useOpenRequests(venueId: string | undefined) {
@@ -12,7 +17,7 @@ export function useOpenRequests(venueId: string | undefined) {
   return {
     data:
       dayOffs.data && transfers.data && corrections.data
-        ? { dayOffs: dayOffs.data, transfers: transfers.data, corrections: corrections.data }
+        ? { dayOffs: sortBySoonest(dayOffs.data), transfers: transfers.data, corrections: corrections.data }
         : undefined,
     error: queries.find((query) => query.error)?.error,
     hasNextPage: incompleteQueries.length > 0,

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { hasErrorCode } from '../../../api/errors';
 import type { Schemas } from '../../../api/types';
 import { Banner } from '../../../components/Banner';
@@ -78,7 +80,14 @@ function TransferDetails({ transfer }: { transfer: Schemas['ShiftTransfer'] }) {
     <>
       <Card>
         <TransferHeader transfer={transfer} />
-        <Quote text={transfer.note} />
+        {transfer.note ? (
+          <View className="gap-0.5">
+            <Text variant="captionStrong" color="muted">
+              {transfer.fromUserName}
+            </Text>
+            <Quote text={transfer.note} />
+          </View>
+        ) : null}
       </Card>
       <Banner tone="primary" message={getHint()} />
       <TransferImpactBanner transfer={transfer} />

@@ -8,13 +8,12 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { getShiftAppearance } from '../../../../theme/shiftAppearance';
 import { countMinutes, getDateOf } from '../../../../utils/date';
-import { formatDuration } from '../../../../utils/formatter';
 import { joinDetails } from '../../../../utils/text';
 
 /** A shift's times, position, venue and note, for a card or a sheet. */
 export function ShiftDetails({ shift }: { shift: Schemas['ShiftSummary'] }) {
   const t = useTranslation();
-  const { formatDate, formatTimeRange, timeZone } = useFormatter();
+  const { formatDate, formatNumber, formatTimeRange, timeZone } = useFormatter();
   const endDate = getDateOf(shift.endAt, timeZone);
   return (
     <View className="gap-3">
@@ -26,7 +25,9 @@ export function ShiftDetails({ shift }: { shift: Schemas['ShiftSummary'] }) {
           </Text>
           <Text color="muted">
             {joinDetails(
-              t('mySchedule.hours', { duration: formatDuration(countMinutes(shift.startAt, shift.endAt)) }),
+              t('mySchedule.hours', {
+                duration: formatNumber(countMinutes(shift.startAt, shift.endAt) / 60),
+              }),
               endDate !== shift.date && t('mySchedule.endsOn', { day: formatDate(endDate, 'weekday') }),
             )}
           </Text>
