@@ -33,7 +33,7 @@ export async function recordEntry(account: Account, clockInAt: string, offSiteCl
 }
 
 export async function chooseTime(page: Page, label: string, timeOfDay: string) {
-  await page.getByRole('button', { name: `${label}:` }).click();
+  await page.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
   await page.getByLabel('HH:mm').fill(timeOfDay);
   await page.getByRole('button', { name: 'Done' }).click();
   await expect(page.getByLabel('HH:mm')).toBeHidden();
