@@ -93,9 +93,11 @@ func (s *Service) DeleteRate(ctx context.Context, actor access.Actor, userID uui
 	})
 }
 
-// recordCostChange audits made and tells the managers' apps to refetch hours and cost.
+// recordCostChange audits made and tells the managers' apps to refetch everything that shows a cost.
 func (s *Service) recordCostChange(ctx context.Context, tx *postgres.Tx, actor access.Actor, made change) error {
-	s.Live.PublishAfterCommit(tx, live.Event{Topic: api.LiveTopicTimeEntries, ManagerVenueIDs: actor.VenueIDs})
+	for _, topic := range []api.LiveTopic{api.LiveTopicTimeEntries, api.LiveTopicSchedule, api.LiveTopicFinance} {
+		s.Live.PublishAfterCommit(tx, live.Event{Topic: topic, ManagerVenueIDs: actor.VenueIDs})
+	}
 	return s.auditChange(ctx, tx, actor, made)
 }
 

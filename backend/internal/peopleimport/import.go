@@ -111,6 +111,7 @@ func PreviewFile(ctx context.Context, service *organization.Service, actor acces
 				row.Problems = append(row.Problems, preview.parser.buildProblem(row.source, field, message))
 			}
 		}
+		slices.SortStableFunc(row.Problems, func(a, b Problem) int { return cmp.Compare(a.ColumnName, b.ColumnName) })
 	}
 	return preview, err
 }

@@ -76,6 +76,13 @@ func TestPages_NoSession_RedirectToSignIn(t *testing.T) {
 	}
 }
 
+func TestRootPath_NoSession_LeadsToSignIn(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+
+	assert.Equal(t, "/admin/sign-in", newBrowser(f).get("/").Path)
+}
+
 func TestSignIn_Staff_IsRefused(t *testing.T) {
 	t.Parallel()
 	f := testkit.NewServer(t).CreateFixture()

@@ -1,6 +1,7 @@
 package web
 
 import (
+	"cmp"
 	"fmt"
 	"maps"
 	"slices"
@@ -29,8 +30,8 @@ type auditData struct {
 
 type auditRow struct {
 	organization.AuditEntry
-	EntityLabel, ActionLabel, SubjectName string
-	Changes                               []fieldChange
+	EntityLabel, ActionLabel, Subject string
+	Changes                           []fieldChange
 }
 
 type fieldChange struct{ Label, Before, After string }
@@ -77,12 +78,7 @@ func (f auditFormatter) buildRow(entry organization.AuditEntry) auditRow {
 		AuditEntry:  entry,
 		EntityLabel: translateOr(f.localizer, "web.entity."+entry.EntityType, entry.EntityType),
 		ActionLabel: translateOr(f.localizer, "web.action."+entry.Action, entry.Action),
-		SubjectName: f.namesByID[entry.SubjectID],
-	}
-	// The id of a finance day or a schedule week ends with its date.
-	_, dateText, _ := strings.Cut(entry.EntityID, "_")
-	if date, err := calendar.ParseDate(dateText); err == nil {
-		row.SubjectName += ", " + f.FormatDate(date)
+		Subject:     f.formatSubject(entry),
 	}
 	fields := slices.AppendSeq(slices.Collect(maps.Keys(entry.Before)), maps.Keys(entry.After))
 	slices.Sort(fields)
@@ -96,6 +92,14 @@ func (f auditFormatter) buildRow(entry organization.AuditEntry) auditRow {
 		}
 	}
 	return row
+}
+
+// formatSubject names the person, venue or position and the date that a record is about, as far as it has them.
+func (f auditFormatter) formatSubject(entry organization.AuditEntry) string {
+	_, idSuffix, _ := strings.Cut(entry.EntityID, "_") // The id of a finance day or a schedule week ends with its date.
+	dateValue := cmp.Or(entry.After["workDate"], entry.After["date"], entry.After["effectiveFrom"], any(idSuffix))
+	parts := []string{f.namesByID[entry.SubjectID], f.formatValue("date", dateValue)}
+	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), ", ")
 }
 
 func (f auditFormatter) formatValue(field string, value any) string {

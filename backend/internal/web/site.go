@@ -37,6 +37,7 @@ func RegisterRoutes(mux *http.ServeMux, allServices *services.Services, publicUR
 	s := &site{Services: allServices, usesHTTPS: strings.HasPrefix(publicURL, "https://")}
 	csrfProtection := http.NewCrossOriginProtection()
 	csrfProtection.SetDenyHandler(s.serve(maxFormBytes, func(*requestContext) error { return apperror.ErrForbidden }))
+	mux.Handle("GET /{$}", http.RedirectHandler(homePath, http.StatusFound))
 	mux.Handle(homePath, addSecurityHeaders(csrfProtection.Handler(s.buildRouter())))
 }
 

@@ -198,6 +198,20 @@ tr:has(.row-link):hover {
 
 /* On a phone each row becomes a block, and each cell shows its column's label. */
 @media (max-width: 46rem) {
+  .page-header .actions,
+  .page-header .button {
+    flex-grow: 1;
+  }
+  .figures {
+    gap: 0.5rem;
+    grid-template-columns: 1fr;
+  }
+  .figures .card {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    padding-block: 0.375rem;
+  }
   .card:not(.table-card) {
     padding-inline: 1rem;
   }

@@ -55,6 +55,11 @@
   border-bottom: 1px solid var(--border);
   background: var(--surface);
 }
+.top-bar .icon {
+  width: 1.75rem;
+  height: 1.75rem;
+  color: var(--text);
+}
 .top-bar img {
   width: 2.25rem;
   height: 2.25rem;

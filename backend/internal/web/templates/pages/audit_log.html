@@ -15,7 +15,7 @@
         <tbody>
           {{range .}}
             <tr>
-              <th scope="row"><strong>{{.EntityLabel}}</strong> <span class="badge info">{{.ActionLabel}}</span><p class="hint">{{.SubjectName}}</p></th>
+              <th scope="row"><strong>{{.EntityLabel}}</strong> <span class="badge info">{{.ActionLabel}}</span><p class="hint">{{.Subject}}</p></th>
               <td>{{or .ActorName "Tapshift"}}<p class="hint">{{$.FormatInstant .CreatedAt}}</p></td>
               <td>
                 <ul class="changes">
