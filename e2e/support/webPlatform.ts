@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { API_URL } from './environment';
@@ -42,7 +44,6 @@ export async function visitOwnerPages(page: Page, staff: Account, visit: (name: 
     'shift-templates': 'shift-templates',
     organization: 'organization',
     payroll: 'payroll',
-    'audit-log': 'audit-log',
     start: 'start',
     account: 'account',
   };
@@ -55,6 +56,21 @@ export async function visitOwnerPages(page: Page, staff: Account, visit: (name: 
   await page.locator('#displayName').press('Enter');
   await expect(page.locator('#displayName')).toHaveAttribute('aria-invalid');
   await visit('person-new-invalid');
+
+  await page.locator('#displayName').fill('Gia Lombardi');
+  await page.locator('#email').fill(`gia+${randomUUID().slice(0, 8)}@example.com`);
+  await page.locator('[type=checkbox][name=venueIds]').first().check();
+  await page.locator('#rateCents').fill('12,50');
+  await page.keyboard.press('Enter');
+  await page.locator('form[action$=invitation-link] button').click();
+  const invitationLink = new URL(await page.locator('#invitationLink').inputValue());
+  await visit('person-invited');
+
+  await page.goto(API_URL + invitationLink.pathname + invitationLink.search);
+  await visit('set-password');
+
+  await page.goto(`${API_URL}/admin/audit-log`);
+  await visit('audit-log');
 
   await uploadPeople(
     page,

@@ -38,5 +38,5 @@ func serveStaticFile(w http.ResponseWriter, r *http.Request) {
 	if r.PathValue("version") == getStaticVersion() {
 		w.Header().Set("Cache-Control", "public, max-age=31536000, immutable")
 	}
-	http.ServeFileFS(w, r, staticFiles, path.Join("static", r.PathValue("file")))
+	http.ServeFileFS(w, r, staticFiles, path.Join("static", r.PathValue("file"))) //nolint:gosec // staticFiles holds only public files.
 }
