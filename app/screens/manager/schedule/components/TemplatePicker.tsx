@@ -38,7 +38,7 @@ export function TemplatePicker({ role, selectedId, onPress, onPressCustom }: Pro
           role="button"
           tone="neutral"
           icon="add"
-          label={t('builder.custom')}
+          label={t('common.template.custom')}
           onPress={onPressCustom}
         />
       )}
