@@ -1,7 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const testFiles = ['**/*.test.{ts,tsx}', 'app/testing/**'];
+const testFiles = ['**/*.test.{ts,tsx}', 'dev/testing/**'];
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/*.gen.ts', 'test-results', 'playwright-report']),
@@ -26,7 +26,7 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', '__DEV__', 'document', 'localStorage', 'window'],
       'no-restricted-imports': [
         'error',
-        { patterns: [{ group: ['**/dev/**', '**/testing/**'], message: 'The app must ship without it.' }] },
+        { patterns: [{ group: ['**/dev/**'], message: 'The app must ship without it.' }] },
       ],
       'no-restricted-syntax': [
         'error',

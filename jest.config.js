@@ -18,10 +18,10 @@ function createProject(platform) {
     roots: ['<rootDir>/app', '<rootDir>/dev'],
     testMatch: ['**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/app/testing/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
     transformIgnorePatterns: [`node_modules/(?!${transformedPackages.join('|')})`],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/app/testing/emptyModule.ts',
+      '\\.css$': '<rootDir>/dev/testing/emptyModule.ts',
       // The Node build, whose HTTP adapter reaches the fake API.
       '^axios$': require.resolve('axios'),
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',

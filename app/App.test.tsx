@@ -3,8 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProfile } from '../dev/fake-api/account';
 import { endSession } from './store/session';
-import { startFakeApi } from './testing/fakeApi';
-import { launchApp, renderApp } from './testing/renderApp';
+import { startFakeApi } from '../dev/testing/fakeApi';
+import { launchApp, renderApp } from '../dev/testing/renderApp';
 
 const CACHE_KEY = 'query-cache:user-1';
 

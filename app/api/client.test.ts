@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 
 import { useConnectivity } from '../store/connectivity';
 import { restoreSession, saveTokens, useSession } from '../store/session';
-import { startFakeApi } from '../testing/fakeApi';
+import { startFakeApi } from '../../dev/testing/fakeApi';
 import { api } from './client';
 import { setApiUrl } from './transport';
 

@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 
 import { createNotificationStandIns } from '../../dev/stand-ins/notifications';
 import { navigationRef } from '../navigation/NavigationRoot';
-import { startFakeApi } from '../testing/fakeApi';
-import { launchApp, renderApp } from '../testing/renderApp';
+import { startFakeApi } from '../../dev/testing/fakeApi';
+import { launchApp, renderApp } from '../../dev/testing/renderApp';
 
 test('registers the same device token after a restart', async () => {
   const fakeApi = await startFakeApi();

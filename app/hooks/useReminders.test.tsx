@@ -6,9 +6,9 @@ import { navigationRef } from '../navigation/NavigationRoot';
 import type { ReminderPermission } from '../services/notificationTypes';
 import { getClockQueue } from '../store/clockQueue/queue';
 import { endSession } from '../store/session';
-import { buildClockIn, clockOwner } from '../testing/clockEvents';
-import { startFakeApi } from '../testing/fakeApi';
-import { navigateTo, renderApp, setConnected } from '../testing/renderApp';
+import { buildClockIn, clockOwner } from '../../dev/testing/clockEvents';
+import { startFakeApi } from '../../dev/testing/fakeApi';
+import { navigateTo, renderApp, setConnected } from '../../dev/testing/renderApp';
 
 const futureShift: Schemas['ShiftSummary'] = {
   id: 'shift-1',

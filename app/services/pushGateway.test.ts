@@ -6,7 +6,7 @@ import { buildNotification, FakeLiveConnection } from '../../dev/stand-ins/notif
 import { api } from '../api/client';
 import { setApiUrl } from '../api/transport';
 import { restoreSession, saveTokens } from '../store/session';
-import { startFakeApi } from '../testing/fakeApi';
+import { startFakeApi } from '../../dev/testing/fakeApi';
 import { createLivePushGateway } from './pushGateway';
 
 async function createSignedInGateway() {

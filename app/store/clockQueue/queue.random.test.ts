@@ -3,8 +3,8 @@ import { setImmediate as waitForMicrotasks } from 'node:timers/promises';
 
 import { ApiError, createNetworkError } from '../../api/errors';
 import { sendRequest } from '../../api/transport';
-import { buildClockIn, buildClockOut, clockOwner } from '../../testing/clockEvents';
-import { SimulatedClockServer } from '../../testing/SimulatedClockServer';
+import { buildClockIn, buildClockOut, clockOwner } from '../../../dev/testing/clockEvents';
+import { SimulatedClockServer } from '../../../dev/testing/SimulatedClockServer';
 import { endSession, restoreSession, saveTokens } from '../session';
 import { ClockQueue } from './queue';
 import { readRecord } from './record';

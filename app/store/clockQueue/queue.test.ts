@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { buildClockIn, buildClockOut, clockOwner } from '../../testing/clockEvents';
+import { buildClockIn, buildClockOut, clockOwner } from '../../../dev/testing/clockEvents';
 import { ClockQueue } from './queue';
 import type { ClockEvent } from './record';
 import { fetchOpenEntry, sendEvent } from './requests';

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { api } from '../../api/client';
 import { createNetworkError } from '../../api/errors';
-import { buildClockIn, clockOwner } from '../../testing/clockEvents';
+import { buildClockIn, clockOwner } from '../../../dev/testing/clockEvents';
 import { setOnline } from '../connectivity';
 import { ClockQueue } from './queue';
 import { startClockSender } from './sender';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { startFakeApi } from '../../../testing/fakeApi';
-import { launchApp } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { launchApp } from '../../../../dev/testing/renderApp';
 
 function submitCredentials(email = 'ana@example.com') {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);

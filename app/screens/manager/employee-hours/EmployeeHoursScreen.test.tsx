@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildHoursEntry, buildHoursRow } from '../../../../dev/fake-api/payroll';
 import { navigationRef } from '../../../navigation/NavigationRoot';
-import { startFakeApi } from '../../../testing/fakeApi';
-import { navigateTo, renderApp } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
 
 async function openEmployeeHours({ userId = 'user-2', hoursEntry = buildHoursEntry() } = {}) {
   const fakeApi = await startFakeApi({ id: 'manager-1', role: 'manager' });

@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeApi } from '../../../../dev/fake-api/FakeApi';
 import { addFinanceRoutes, buildFinanceDay, emptyFinanceTotals } from '../../../../dev/fake-api/finance';
-import { startFakeApi } from '../../../testing/fakeApi';
-import { navigateTo, renderApp } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
 import { getDateOf } from '../../../utils/date';
 
 const today = getDateOf(Date.now(), 'Europe/Berlin');

@@ -8,8 +8,8 @@ import {
   workingEntry,
 } from '../../../../dev/fake-api/timeReview';
 import type { Schemas } from '../../../api/types';
-import { startFakeApi } from '../../../testing/fakeApi';
-import { renderApp } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { renderApp } from '../../../../dev/testing/renderApp';
 
 const enteredDayTotals: Schemas['FinanceTotals'] = {
   enteredDayCount: 1,

@@ -5,8 +5,8 @@ import type { FakeApi } from '../../../../dev/fake-api/FakeApi';
 import { buildHoursReport, buildPayrollSheet, buildUnreviewedItem } from '../../../../dev/fake-api/payroll';
 import type { Schemas } from '../../../api/types';
 import { navigationRef } from '../../../navigation/NavigationRoot';
-import { startFakeApi } from '../../../testing/fakeApi';
-import { navigateTo, renderApp, setConnected } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { navigateTo, renderApp, setConnected } from '../../../../dev/testing/renderApp';
 import { getDateOf } from '../../../utils/date';
 import { getMonthOf } from '../../../utils/period';
 

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLiveBoard, lateShift, workingEntry } from '../../../../dev/fake-api/timeReview';
 import type { Schemas } from '../../../api/types';
-import { startFakeApi } from '../../../testing/fakeApi';
-import { navigateTo, renderApp, setConnected } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { navigateTo, renderApp, setConnected } from '../../../../dev/testing/renderApp';
 
 async function openBoard(board: Partial<Schemas['LiveBoard']>) {
   const fakeApi = await startFakeApi({ id: 'manager-1', role: 'manager' });

@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { FakeApi } from '../../../../dev/fake-api/FakeApi';
 import { buildDayOff, buildShiftTransfer, buildUpcomingShift } from '../../../../dev/fake-api/requests';
 import type { Schemas } from '../../../api/types';
-import { navigateTo, renderApp } from '../../../testing/renderApp';
-import { pressSheetButton, startRequestsApi } from '../../../testing/requests';
+import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
+import { pressSheetButton, startRequestsApi } from '../../../../dev/testing/requests';
 
 const transferImpact: Schemas['ShiftTransferImpact'] = {
   plannedMinutes: 44 * 60,

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildEmployee, buildScheduleShift } from '../../../../dev/fake-api/schedule';
-import { openBuilder, pressControl } from '../../../testing/scheduleBuilder';
+import { openBuilder, pressControl } from '../../../../dev/testing/scheduleBuilder';
 
 const EMPTY_MONDAY = /^Ben Keller, Monday,? 18 January$/;
 const SCHEDULED_MONDAY = /^Ben Keller, Monday,? 18 January, 18:00 – 02:00/;

@@ -2,9 +2,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildOpenEntry } from '../../../../dev/fake-api/clock';
 import { readRecord, writeRecord } from '../../../store/clockQueue/record';
-import { buildClockIn, buildClockOut, clockOwner } from '../../../testing/clockEvents';
-import { findButton, pressButton, renderWithLocation, startClockApi } from '../../../testing/clockScreen';
-import { launchApp, navigateTo, setConnected } from '../../../testing/renderApp';
+import { buildClockIn, buildClockOut, clockOwner } from '../../../../dev/testing/clockEvents';
+import {
+  findButton,
+  pressButton,
+  renderWithLocation,
+  startClockApi,
+} from '../../../../dev/testing/clockScreen';
+import { launchApp, navigateTo, setConnected } from '../../../../dev/testing/renderApp';
 
 const UNSENT_TIME = /14 Oct, 17:56 – 02:03 · Harbor Bar/;
 const inactiveError = { code: 'inactive', message: 'Your account is inactive, contact your manager' };

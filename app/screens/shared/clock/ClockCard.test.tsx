@@ -4,8 +4,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { cornerCafe, harborBar } from '../../../../dev/fake-api/account';
 import { buildOpenEntry } from '../../../../dev/fake-api/clock';
 import type { FakeApi } from '../../../../dev/fake-api/FakeApi';
-import { findButton, pressButton, renderWithLocation, startClockApi } from '../../../testing/clockScreen';
-import { renderApp } from '../../../testing/renderApp';
+import {
+  findButton,
+  pressButton,
+  renderWithLocation,
+  startClockApi,
+} from '../../../../dev/testing/clockScreen';
+import { renderApp } from '../../../../dev/testing/renderApp';
 
 async function waitForRequest(fakeApi: FakeApi, route: '/time-entries' | '/time-entries/clock-out') {
   await waitFor(() => expect(fakeApi.listRequests('post', route)).toHaveLength(1));

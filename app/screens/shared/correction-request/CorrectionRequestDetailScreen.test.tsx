@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCorrectionRequest, buildEntryDetail } from '../../../../dev/fake-api/timeReview';
 import type { Schemas } from '../../../api/types';
-import { startFakeApi } from '../../../testing/fakeApi';
-import { navigateTo, renderApp } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
 
 async function openRequestAsManager(overrides: Partial<Schemas['CorrectionRequestDetail']> = {}) {
   const fakeApi = await startFakeApi({ id: 'manager-1', role: 'manager' });

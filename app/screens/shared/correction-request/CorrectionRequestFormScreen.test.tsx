@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCorrectionRequest } from '../../../../dev/fake-api/timeReview';
 import type { MainParamList } from '../../../navigation/types';
-import { startFakeApi } from '../../../testing/fakeApi';
-import { navigateTo, renderApp, setConnected } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { navigateTo, renderApp, setConnected } from '../../../../dev/testing/renderApp';
 
 const summerTimes = { clockInAt: '2025-07-01T16:00:00Z', clockOutAt: '2025-07-02T00:00:00Z' };
 

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDayOff } from '../../../../dev/fake-api/requests';
 import type { Schemas } from '../../../api/types';
-import { navigateTo, renderApp } from '../../../testing/renderApp';
-import { pressSheetButton, startRequestsApi } from '../../../testing/requests';
+import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
+import { pressSheetButton, startRequestsApi } from '../../../../dev/testing/requests';
 
 async function openDayOff(role: Schemas['Role'], overrides: Partial<Schemas['DayOff']>) {
   const fakeApi = await startRequestsApi({ role });

@@ -4,8 +4,8 @@ import { addNotificationRoutes } from '../../../../dev/fake-api/notifications';
 import { buildNotification, createNotificationStandIns } from '../../../../dev/stand-ins/notifications';
 import type { Schemas } from '../../../api/types';
 import { navigationRef } from '../../../navigation/NavigationRoot';
-import { startFakeApi } from '../../../testing/fakeApi';
-import { navigateTo, renderApp } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
 
 async function openNotifications(items: Schemas['Notification'][]) {
   const fakeApi = await startFakeApi();

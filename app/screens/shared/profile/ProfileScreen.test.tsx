@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { startFakeApi } from '../../../testing/fakeApi';
-import { navigateTo, renderApp, setConnected } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { navigateTo, renderApp, setConnected } from '../../../../dev/testing/renderApp';
 
 test('shows the role, positions and venues', async () => {
   await renderApp(await startFakeApi());

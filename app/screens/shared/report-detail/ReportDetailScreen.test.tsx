@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addReportRoutes, buildReport } from '../../../../dev/fake-api/reports';
-import { startFakeApi } from '../../../testing/fakeApi';
-import { navigateTo, renderApp, setConnected } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { navigateTo, renderApp, setConnected } from '../../../../dev/testing/renderApp';
 
 async function renderWithReport(role: 'staff' | 'manager', report = buildReport()) {
   const fakeApi = await startFakeApi({ role });

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeApi } from '../../../../dev/fake-api/FakeApi';
 import { buildShiftTransfer } from '../../../../dev/fake-api/requests';
-import { navigateTo, renderApp } from '../../../testing/renderApp';
-import { pressSheetButton, startRequestsApi } from '../../../testing/requests';
+import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
+import { pressSheetButton, startRequestsApi } from '../../../../dev/testing/requests';
 
 async function openTransfer(fakeApi: FakeApi) {
   await renderApp(fakeApi);

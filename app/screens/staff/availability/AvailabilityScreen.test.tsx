@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '../../../api/types';
-import { startFakeApi } from '../../../testing/fakeApi';
-import { navigateTo, renderApp } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
 
 const tuesdayMorning = { weekday: 2, startTime: '08:00', endTime: '12:00' };
 

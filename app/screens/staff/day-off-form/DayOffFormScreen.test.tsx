@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildDayOff } from '../../../../dev/fake-api/requests';
-import { navigateTo, renderApp } from '../../../testing/renderApp';
-import { startRequestsApi } from '../../../testing/requests';
+import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
+import { startRequestsApi } from '../../../../dev/testing/requests';
 import { addDays, getDateOf, getMonthStart } from '../../../utils/date';
 
 const nextMonthStart = getMonthStart(getDateOf(Date.now(), 'Europe/Berlin'), 1);

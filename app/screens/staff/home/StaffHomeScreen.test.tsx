@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { cornerCafe, harborBar } from '../../../../dev/fake-api/account';
 import type { Schemas } from '../../../api/types';
-import { findButton, pressButton, renderWithLocation, startClockApi } from '../../../testing/clockScreen';
+import {
+  findButton,
+  pressButton,
+  renderWithLocation,
+  startClockApi,
+} from '../../../../dev/testing/clockScreen';
 import { getDateOf } from '../../../utils/date';
 
 const HOUR_MS = 3_600_000;

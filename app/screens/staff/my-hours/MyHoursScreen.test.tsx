@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildHoursEntry, buildUnreviewedItem } from '../../../../dev/fake-api/payroll';
 import type { Schemas } from '../../../api/types';
 import { navigationRef } from '../../../navigation/NavigationRoot';
-import { startFakeApi } from '../../../testing/fakeApi';
-import { navigateTo, renderApp } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
 
 async function openMyHours(overrides: Partial<Schemas['OwnHours']> = {}) {
   const fakeApi = await startFakeApi();

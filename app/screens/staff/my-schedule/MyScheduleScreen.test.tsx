@@ -7,8 +7,8 @@ import {
   UPCOMING_WEEK,
 } from '../../../../dev/fake-api/requests';
 import type { Schemas } from '../../../api/types';
-import { navigateTo, renderApp } from '../../../testing/renderApp';
-import { startRequestsApi } from '../../../testing/requests';
+import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
+import { startRequestsApi } from '../../../../dev/testing/requests';
 
 async function startScheduleApi(shifts: Schemas['ShiftSummary'][]) {
   const fakeApi = await startRequestsApi();

@@ -5,8 +5,8 @@ import type { FakeApi } from '../../../../dev/fake-api/FakeApi';
 import { addReportRoutes, readFormValues } from '../../../../dev/fake-api/reports';
 import { cannedPhotoPicker, dataUriPhotoStorage } from '../../../../dev/stand-ins/photos';
 import type { Services } from '../../../services/types';
-import { startFakeApi } from '../../../testing/fakeApi';
-import { launchApp, navigateTo, renderApp, setConnected } from '../../../testing/renderApp';
+import { startFakeApi } from '../../../../dev/testing/fakeApi';
+import { launchApp, navigateTo, renderApp, setConnected } from '../../../../dev/testing/renderApp';
 
 const TITLE = 'Broken glass rack';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildUpcomingShift } from '../../../../dev/fake-api/requests';
-import { navigateTo, renderApp } from '../../../testing/renderApp';
-import { startRequestsApi } from '../../../testing/requests';
+import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
+import { startRequestsApi } from '../../../../dev/testing/requests';
 
 test('says that a shift was cancelled and has no cover action', async () => {
   const fakeApi = await startRequestsApi();

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildEmployee, buildScheduleShift } from '../../../../../dev/fake-api/schedule';
 import type { Schemas } from '../../../../api/types';
-import { openBuilder, pressControl } from '../../../../testing/scheduleBuilder';
+import { openBuilder, pressControl } from '../../../../../dev/testing/scheduleBuilder';
 
 const unassignedDraft = buildScheduleShift({ userId: undefined, userName: undefined });
 

@@ -13,7 +13,7 @@ import type { ScheduleCell } from '../scheduleRows';
 import { hasConflict, isDraft, type Employee, type Shift } from '../scheduleWeek';
 import { formatCompactTime } from '../shiftText';
 
-/** Shows the most important thing about a cell: a conflict, then its shifts, then why its employee is away. */
+/** Shows a cell's content by priority: a conflict, then its shifts, then why its employee is away. */
 export function GridCell({ cell, employee }: { cell: ScheduleCell; employee: Employee | undefined }) {
   const t = useTranslation();
   const formatter = useFormatter();

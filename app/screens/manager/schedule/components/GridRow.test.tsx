@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildEmployee, buildScheduleShift } from '../../../../../dev/fake-api/schedule';
-import { openBuilder } from '../../../../testing/scheduleBuilder';
+import { openBuilder } from '../../../../../dev/testing/scheduleBuilder';
 import { listDates } from '../../../../utils/date';
 import { GridCell } from './GridCell';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { startFakeApi } from '../../../../testing/fakeApi';
-import { navigateTo, renderApp } from '../../../../testing/renderApp';
+import { startFakeApi } from '../../../../../dev/testing/fakeApi';
+import { navigateTo, renderApp } from '../../../../../dev/testing/renderApp';
 
 const getEmailSwitch = () => screen.getByRole('switch', { name: 'E-mail updates' });
 

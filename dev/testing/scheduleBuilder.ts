@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { addScheduleRoutes } from '../../dev/fake-api/schedule';
-import type { Schemas } from '../api/types';
+import { addScheduleRoutes } from '../fake-api/schedule';
+import type { Schemas } from '../../app/api/types';
 import { startFakeApi } from './fakeApi';
 import { navigateTo, renderApp } from './renderApp';
 

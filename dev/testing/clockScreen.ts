@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { addClockRoutes } from '../../dev/fake-api/clock';
-import type { FakeApi } from '../../dev/fake-api/FakeApi';
-import { LocationStandIn, type LocationScenario } from '../../dev/stand-ins/location';
-import type { Schemas } from '../api/types';
+import { addClockRoutes } from '../fake-api/clock';
+import type { FakeApi } from '../fake-api/FakeApi';
+import { LocationStandIn, type LocationScenario } from '../stand-ins/location';
+import type { Schemas } from '../../app/api/types';
 import { startFakeApi } from './fakeApi';
 import { renderApp } from './renderApp';
 

@@ -1,8 +1,8 @@
-import { addAccountRoutes, buildProfile } from '../../dev/fake-api/account';
-import { FakeApi } from '../../dev/fake-api/FakeApi';
-import { addNotificationRoutes } from '../../dev/fake-api/notifications';
-import { addOverviewRoutes } from '../../dev/fake-api/timeReview';
-import type { Schemas } from '../api/types';
+import { addAccountRoutes, buildProfile } from '../fake-api/account';
+import { FakeApi } from '../fake-api/FakeApi';
+import { addNotificationRoutes } from '../fake-api/notifications';
+import { addOverviewRoutes } from '../fake-api/timeReview';
+import type { Schemas } from '../../app/api/types';
 
 const runningApis: FakeApi[] = [];
 

@@ -1,15 +1,15 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
 
-import type { FakeApi } from '../../dev/fake-api/FakeApi';
-import { createStandIns } from '../../dev/stand-ins';
-import { api } from '../api/client';
-import { setApiUrl } from '../api/transport';
-import { App } from '../App';
-import { navigationRef } from '../navigation/NavigationRoot';
-import type { MainParamList } from '../navigation/types';
-import type { Services } from '../services/types';
-import { restoreSession, saveTokens } from '../store/session';
+import type { FakeApi } from '../fake-api/FakeApi';
+import { createStandIns } from '../stand-ins';
+import { api } from '../../app/api/client';
+import { setApiUrl } from '../../app/api/transport';
+import { App } from '../../app/App';
+import { navigationRef } from '../../app/navigation/NavigationRoot';
+import type { MainParamList } from '../../app/navigation/types';
+import type { Services } from '../../app/services/types';
+import { restoreSession, saveTokens } from '../../app/store/session';
 
 /** Starts the app on whatever the phone has stored. Call it again after `screen.unmount()` to simulate a restart. */
 export async function launchApp(fakeApi: FakeApi, overrides: Partial<Services> = {}) {

@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import { ApiError } from '../api/errors';
-import type { Schemas } from '../api/types';
+import { ApiError } from '../../app/api/errors';
+import type { Schemas } from '../../app/api/types';
 
 interface EventBody {
   clientId: string;

@@ -1,4 +1,4 @@
-import type { ClockEntry, ClockEvent, ClockOwner } from '../store/clockQueue/record';
+import type { ClockEntry, ClockEvent, ClockOwner } from '../../app/store/clockQueue/record';
 
 const fix = { latitude: 52.52, longitude: 13.405, accuracyM: 20 };
 

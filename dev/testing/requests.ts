@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { addRequestRoutes } from '../../dev/fake-api/requests';
-import type { Schemas } from '../api/types';
+import { addRequestRoutes } from '../fake-api/requests';
+import type { Schemas } from '../../app/api/types';
 import { startFakeApi } from './fakeApi';
 
 /** Starts a fake API on which nobody has requests yet. */
