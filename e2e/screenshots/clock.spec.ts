@@ -83,3 +83,12 @@ for (const [locale, clockInLabel] of [
     await captureScreen(page, `home-clocked-in-${locale}`);
   });
 }
+
+test('compact card', async ({ openApp, organization }) => {
+  const page = await openApp(organization.accounts.manager);
+  await captureScreen(page, 'clock-compact');
+
+  await page.context().setOffline(true);
+  await startFirstClockIn(page);
+  await captureScreen(page, 'clock-compact-clocked-in');
+});

@@ -18,9 +18,8 @@ export function ClockCard({ compact }: { compact?: boolean }) {
   const t = useTranslation();
   const { isLoading, openEntry, pendingEvents, refusedTimes } = useClockStatus();
   const shiftsQuery = useUpcomingShifts();
-  const shifts = shiftsQuery.data ?? [];
-  const summary = useClockSummary(openEntry, shifts);
-  const flow = useClockFlow(shifts);
+  const summary = useClockSummary(openEntry, shiftsQuery.data);
+  const flow = useClockFlow(shiftsQuery.data ?? []);
   /** The clientId of the entry whose missed clock-out is being asked about. */
   const [questionedClientId, setQuestionedClientId] = useState<string | null>(null);
 

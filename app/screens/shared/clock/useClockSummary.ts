@@ -28,13 +28,14 @@ function describeShiftStart(shift: Shift, now: number, t: Translate) {
   return t('clock.card.shiftInHours', { hours: Math.round(minuteCount / 60) });
 }
 
-export function useClockSummary(entry: OpenEntry | null, shifts: Shift[]): ClockSummary {
+/** `shifts` is undefined if they could not be loaded. */
+export function useClockSummary(entry: OpenEntry | null, shifts: Shift[] | undefined): ClockSummary {
   const t = useTranslation();
   const now = useNow();
   const { formatDateTime, formatTime, formatTimeRange, timeZone } = useFormatter();
 
   if (entry && !isClockOutMissed(entry.clockInAt, now)) {
-    const shift = findEntryShift(shifts, entry, now);
+    const shift = findEntryShift(shifts ?? [], entry, now);
     const until = shift && t('clock.card.until', { time: formatTime(shift.endAt) });
     return {
       state: 'clockedIn',
@@ -48,10 +49,19 @@ export function useClockSummary(entry: OpenEntry | null, shifts: Shift[]): Clock
     return {
       state: 'clockOutMissed',
       entry,
-      shift: findEntryShift(shifts, entry, Date.parse(entry.clockInAt)),
+      shift: findEntryShift(shifts ?? [], entry, Date.parse(entry.clockInAt)),
       label: entry.venueName,
       headline: t('clock.missed.title'),
       detail: t('clock.missed.clockedIn', { time: formatDateTime(entry.clockInAt) }),
+    };
+  }
+  if (!shifts) {
+    return {
+      state: 'clockedOut',
+      hasShift: false,
+      label: t('common.today'),
+      headline: t('clock.card.shiftsUnknown'),
+      detail: t('clock.card.shiftsUnknownHint'),
     };
   }
   const today = getDateOf(now, timeZone);

@@ -67,7 +67,7 @@ test('still offers Clock in when the shifts cannot be loaded', async () => {
   fakeApi.fail('get', '/me/shifts', 500, { code: 'internal', message: 'Server error' });
   await renderWithLocation(fakeApi);
 
-  await findButton('Try again');
+  await screen.findByText('Your shifts didn’t load');
 
   expect(await findButton('Clock in')).toBeOnTheScreen();
 });
