@@ -1,19 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { api } from '../api/client';
 import { useProfile } from '../context/ProfileContext';
 import { useServices } from '../context/ServicesContext';
 import { useTranslation } from '../i18n/useTranslation';
 import { navigationRef } from '../navigation/NavigationRoot';
 import { useSession } from '../store/session';
-import { addDays, getDateOf } from '../utils/date';
 import { buildReminders } from '../utils/reminders';
 import { useClockStatus } from './useClock';
 import { useFormatter } from './useFormatter';
+import { useUpcomingShifts } from './useOwnShifts';
 import { useReminderPermission } from './useReminderPermission';
-
-const REMINDER_DAY_COUNT = 28;
 
 /** Keeps the phone's reminders in step with the schedule, the open entry and the preferences, until sign-out. */
 export function useReminders() {
@@ -22,7 +18,7 @@ export function useReminders() {
   const profile = useProfile();
   const { reminderScheduler } = useServices();
   const isGranted = useReminderPermission().permission === 'granted';
-  const shifts = useUpcomingShifts(isGranted);
+  const { data: shifts } = useUpcomingShifts();
   const { openEntry } = useClockStatus();
 
   useEffect(() => {
@@ -55,18 +51,4 @@ export function useReminders() {
       }),
     [reminderScheduler],
   );
-}
-
-/** The key holds no dates, so that the cached shifts are still found offline on a later day. */
-function useUpcomingShifts(isEnabled: boolean) {
-  const { timezone } = useProfile().organization;
-  return useQuery({
-    queryKey: ['schedule', 'own', 'upcoming'],
-    enabled: isEnabled,
-    queryFn: async () => {
-      const today = getDateOf(Date.now(), timezone);
-      const query = { from: addDays(today, -1), to: addDays(today, REMINDER_DAY_COUNT) };
-      return (await api.get('/me/shifts', { query })).items;
-    },
-  }).data;
 }
