@@ -42,7 +42,9 @@ paths:
     get:
       operationId: getPayrollSheet
       summary: Returns the figures to export, through yesterday at the latest
-      description: Refused with 409 `payroll_unreviewed`; its details are a list of UnreviewedItem.
+      description: >-
+        Refused with 409 `payroll_unreviewed`, whose details are a list of UnreviewedItem, or with 409
+        `payroll_unreviewed_other_venue` if an item at a venue outside the caller's scope can change the overtime.
       parameters:
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
@@ -71,7 +73,7 @@ paths:
     post:
       operationId: lockPayroll
       summary: Locks the organization's hours and cost through a past date
-      description: Owners only. Refused like getPayrollSheet.
+      description: Owners only. Refused with 409 `payroll_unreviewed`, like getPayrollSheet.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/LockPayrollRequest' } } }

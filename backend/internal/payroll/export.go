@@ -23,7 +23,7 @@ var (
 )
 
 // GetPayrollSheet returns the figures to export. A period that has not ended is cut off after
-// yesterday. It returns ErrUnreviewed while the exported dates have unreviewed items.
+// yesterday. It returns ErrUnreviewed while an unreviewed item can change the figures.
 func (s *Service) GetPayrollSheet(ctx context.Context, actor access.Actor, filter Filter) (api.PayrollSheet, error) {
 	return readSnapshot(ctx, s.DB, func(querier postgres.Querier) (api.PayrollSheet, error) {
 		sheet, _, err := s.loadSheet(ctx, querier, actor, filter)
@@ -63,6 +63,9 @@ func (s *Service) loadSheet(ctx context.Context, querier postgres.Querier, actor
 		return api.PayrollSheet{}, nil, err
 	}
 	if err := requireReviewed(ctx, querier, scope); err != nil {
+		return api.PayrollSheet{}, nil, err
+	}
+	if err := requirePrecedingItemsReviewed(ctx, querier, actor, scope); err != nil {
 		return api.PayrollSheet{}, nil, err
 	}
 	sheet := api.PayrollSheet{

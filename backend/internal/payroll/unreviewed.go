@@ -60,7 +60,11 @@ func requireReviewed(ctx context.Context, querier postgres.Querier, scope scope)
 		return err
 	}
 	if len(items) > 0 {
-		return ErrUnreviewed.WithParams(i18n.Params{"Count": len(items)}).WithDetails(items)
+		return newUnreviewedError(items)
 	}
 	return nil
+}
+
+func newUnreviewedError(items []api.UnreviewedItem) error {
+	return ErrUnreviewed.WithParams(i18n.Params{"Count": len(items)}).WithDetails(items)
 }
