@@ -107,6 +107,9 @@ func (s *Service) insertDayOff(ctx context.Context, tx *postgres.Tx, actor acces
 	var decidedBy *uuid.UUID
 	var decidedAt *time.Time
 	if action == dayOffRecorded {
+		if err := organization.RequirePayrollOpen(ctx, tx, actor.OrgID, request.From); err != nil {
+			return uuid.Nil, err
+		}
 		status, decidedBy, decidedAt = api.DayOffStatusApproved, &actor.UserID, &now
 	}
 	_, err := tx.Exec(ctx, `
