@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"io"
 	"net/http"
 	"strings"
 
@@ -52,6 +53,7 @@ func (o operationRouter) HandleFunc(pattern string, handle func(http.ResponseWri
 			writeRequestError(w, r, err)
 			return
 		}
+		appendMultipartEpilogue(r)
 		handle(w, r)
 	})
 }
@@ -80,4 +82,13 @@ func validateShape(w http.ResponseWriter, r *http.Request, route *routers.Route)
 		return nil
 	}
 	return openapi3filter.ValidateRequestBody(r.Context(), input, requestBody.Value)
+}
+
+// appendMultipartEpilogue makes a truncated multipart body an error. multipart.Reader returns io.EOF
+// both after the closing delimiter and for a body that ends within a part's headers. An empty line is
+// ignored in the first case; in the second it ends the headers, and reading the part then fails.
+func appendMultipartEpilogue(r *http.Request) {
+	if strings.HasPrefix(strings.ToLower(r.Header.Get("Content-Type")), "multipart/") {
+		r.Body = io.NopCloser(io.MultiReader(r.Body, strings.NewReader("\r\n\r\n"))) // The server closes the original body.
+	}
 }

@@ -158,6 +158,33 @@ func TestCreateReport_ConnectionLostAfterFirstPhoto_StoresNothing(t *testing.T) 
 	}
 }
 
+func TestCreateReport_BodyEndsWithoutClosingDelimiter_StoresNothing(t *testing.T) {
+	t.Parallel()
+	fixture, store := createFixtureWithStore(t)
+	request := fixture.BuildReportRequest(nil, fixture.EncodePhoto(8), fixture.EncodePhoto(16))
+	body := request.Body.([]byte)
+	lastHeaderIndex := bytes.LastIndex(body, []byte("Content-Disposition"))
+
+	for _, length := range []int{lastHeaderIndex - 2, lastHeaderIndex, lastHeaderIndex + 30, len(body) - len("--\r\n")} {
+		request.Body = body[:length]
+
+		fixture.Staff.Send(request).RequireError(http.StatusBadRequest, "malformed_request")
+
+		assert.Zero(t, store.countFiles())
+	}
+}
+
+func TestCreateReport_NoLineBreakAfterClosingDelimiter_StoresReport(t *testing.T) {
+	t.Parallel()
+	fixture, store := createFixtureWithStore(t)
+	request := fixture.BuildReportRequest(nil, fixture.EncodePhoto(8))
+	request.Body = bytes.TrimSpace(request.Body.([]byte))
+
+	fixture.Staff.Send(request).RequireSuccess()
+
+	assert.Equal(t, 1, store.countFiles())
+}
+
 func TestDeleteOrphanPhotos_CleanupFailedEarlier_DeletesOnlyOrphan(t *testing.T) {
 	t.Parallel()
 	fixture, store := createFixtureWithStore(t)
