@@ -57,14 +57,14 @@ func (s *Service) NotifyUsers(ctx context.Context, tx *postgres.Tx, actor access
 	return nil
 }
 
-// NotifyManagers notifies the managers of venueIDs. If a venue has no manager besides the actor,
-// the owners are notified.
-func (s *Service) NotifyManagers(ctx context.Context, tx *postgres.Tx, actor access.Actor, venueIDs []uuid.UUID, message Message) error {
+// NotifyManagers notifies the managers of venueIDs. If a venue has no manager besides the actor
+// and excludedUserIDs, the owners are notified.
+func (s *Service) NotifyManagers(ctx context.Context, tx *postgres.Tx, actor access.Actor, venueIDs []uuid.UUID, message Message, excludedUserIDs ...uuid.UUID) error {
 	type assignment struct{ UserID, VenueID uuid.UUID }
 	assignments, err := postgres.QueryRows[assignment](ctx, tx, `
 		SELECT user_id, venue_id FROM user_venues JOIN users ON users.id = user_id
-		WHERE org_id = $1 AND venue_id = ANY($2) AND role = 'manager' AND active AND user_id <> $3`,
-		actor.OrgID, venueIDs, actor.UserID)
+		WHERE org_id = $1 AND venue_id = ANY($2) AND role = 'manager' AND active AND user_id <> ALL($3)`,
+		actor.OrgID, venueIDs, append([]uuid.UUID{actor.UserID}, excludedUserIDs...))
 	if err != nil {
 		return fmt.Errorf("list managers: %w", err)
 	}

@@ -191,3 +191,15 @@ func TestUpdateShift_PublishedShiftUnassigned_NotifiesEligibleColleague(t *testi
 
 	assert.Equal(t, []string{"unassignedShiftsPublished"}, colleague.ListNotificationKinds())
 }
+
+func TestClaimShift_OfferOfOnlyManager_AsksOwnerForApproval(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	shiftID := fixture.InsertShift(fixture.Manager, fixture.VenueID, api.ShiftStatusPublished, fridayShiftStart, fridayShiftEnd)
+	fixture.InsertShiftTransfer(shiftID, nil)
+
+	fixture.Staff.Post("/shifts/"+shiftID.String()+"/claim", testkit.Object{"version": 1}).RequireSuccess()
+
+	assert.Equal(t, []string{"shiftTransferPending"}, fixture.Owner.ListNotificationKinds())
+	assert.Equal(t, []string{"shiftTransferAccepted"}, fixture.Manager.ListNotificationKinds())
+}

@@ -78,7 +78,9 @@ func (s *Service) notifyTransferChange(ctx context.Context, tx *postgres.Tx, act
 		message.EmailIfUnread = false // An offer changes nothing in the recipient's schedule.
 		return s.notifications.NotifyUsers(ctx, tx, actor, colleagueIDs, message)
 	case transfer.Status == api.ShiftTransferStatusPending:
-		return s.notifications.NotifyManagers(ctx, tx, actor, venueIDs, buildTransferMessage("shiftTransferPending", transfer, shift, actor))
+		// A manager who is a party cannot decide the transfer.
+		message := buildTransferMessage("shiftTransferPending", transfer, shift, actor)
+		return s.notifications.NotifyManagers(ctx, tx, actor, venueIDs, message, listPartyIDs(transfer)...)
 	case action == transferClaimed:
 		return s.notifications.NotifyManagers(ctx, tx, actor, venueIDs, buildTransferMessage("shiftClaimed", transfer, shift, actor))
 	default:
