@@ -16,7 +16,7 @@ import (
 var errOwnerDecides = apperror.New(apperror.Forbidden, "correction_needs_owner")
 
 // DecideCorrectionRequest approves or rejects a pending request and notifies the requester.
-// The first decision wins.
+// The first decision wins, and repeating one's own succeeds without effect.
 func (s *Service) DecideCorrectionRequest(ctx context.Context, actor access.Actor, requestID uuid.UUID, decision api.DecideCorrectionRequest) (api.CorrectionRequest, error) {
 	if err := actor.RequireManager(); err != nil {
 		return api.CorrectionRequest{}, err
@@ -28,6 +28,9 @@ func (s *Service) DecideCorrectionRequest(ctx context.Context, actor access.Acto
 	var request api.CorrectionRequest
 	err := s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) (err error) {
 		if request, err = lockRequest(ctx, tx, actor, requestID); err != nil {
+			return err
+		}
+		if isRepeated, err := isRepeatedDecision(ctx, tx, actor, requestID, decision.Status); err != nil || isRepeated {
 			return err
 		}
 		if err := authorizeDecision(actor, request); err != nil {
@@ -55,6 +58,15 @@ func (s *Service) DecideCorrectionRequest(ctx context.Context, actor access.Acto
 		return s.notifications.NotifyUsers(ctx, tx, actor, []uuid.UUID{request.UserID}, message)
 	})
 	return request, err
+}
+
+func isRepeatedDecision(ctx context.Context, tx *postgres.Tx, actor access.Actor, requestID uuid.UUID, status api.CorrectionDecision) (isRepeated bool, err error) {
+	err = tx.QueryRow(ctx, `SELECT EXISTS (SELECT FROM correction_requests WHERE id = $1 AND status = $2 AND decided_by = $3)`,
+		requestID, status, actor.UserID).Scan(&isRepeated)
+	if err != nil {
+		return false, fmt.Errorf("read correction decision: %w", err)
+	}
+	return isRepeated, nil
 }
 
 // authorizeDecision returns why the actor, who may read request, cannot decide it, or nil.

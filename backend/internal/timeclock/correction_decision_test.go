@@ -131,3 +131,14 @@ func TestRejectRequest_WithComment_RequesterSeesComment(t *testing.T) {
 	assert.Equal(t, api.CorrectionRequestStatusRejected, rejected.Status)
 	assert.Equal(t, "We were closed", rejected.Comment)
 }
+
+func TestDecideCorrectionRequest_RepeatedBySameManager_SucceedsWithoutEffect(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	request := sendCorrectionRequest(fixture.Staff, buildCorrectionRequest(fixture, nil))
+	approveRequest(fixture.Manager, request).RequireSuccess()
+
+	approveRequest(fixture.Manager, request).RequireSuccess()
+
+	assert.Equal(t, []string{"correctionApproved"}, fixture.Staff.ListNotificationKinds())
+}

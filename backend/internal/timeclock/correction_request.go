@@ -55,7 +55,7 @@ func (s *Service) CreateCorrectionRequest(ctx context.Context, actor access.Acto
 	return request, err
 }
 
-// CancelCorrectionRequest withdraws the actor's own pending request.
+// CancelCorrectionRequest withdraws the actor's own pending request. It is idempotent.
 func (s *Service) CancelCorrectionRequest(ctx context.Context, actor access.Actor, requestID uuid.UUID) (api.CorrectionRequest, error) {
 	var request api.CorrectionRequest
 	err := s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) (err error) {
@@ -64,6 +64,9 @@ func (s *Service) CancelCorrectionRequest(ctx context.Context, actor access.Acto
 		}
 		if request.UserID != actor.UserID {
 			return apperror.ErrForbidden
+		}
+		if request.Status == api.CorrectionRequestStatusCancelled {
+			return nil
 		}
 		if request.Status != api.CorrectionRequestStatusPending {
 			return errRequestNotPending

@@ -143,3 +143,12 @@ func TestCancelCorrectionRequest_Approved_IsRefused(t *testing.T) {
 
 	fixture.Staff.Post(formatRequestPath(request)+"/cancel", nil).RequireError(http.StatusConflict, "correction_not_pending")
 }
+
+func TestCancelCorrectionRequest_Repeated_Succeeds(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	path := formatRequestPath(sendCorrectionRequest(fixture.Staff, buildCorrectionRequest(fixture, nil))) + "/cancel"
+	fixture.Staff.Post(path, nil).RequireSuccess()
+
+	fixture.Staff.Post(path, nil).RequireSuccess()
+}
