@@ -58,6 +58,12 @@ func (s *Service) IssueResetLink(ctx context.Context, email string) (string, err
 // An invalid newPassword leaves the token usable.
 func (s *Service) SetPassword(ctx context.Context, token, newPassword string) error {
 	return s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) error {
+		// Every writer locks the user before the user's tokens. The opposite order can deadlock.
+		_, err := tx.Exec(ctx, `
+			SELECT FROM users WHERE id = (SELECT user_id FROM password_tokens WHERE token_hash = $1) FOR NO KEY UPDATE`, hashToken(token))
+		if err != nil {
+			return fmt.Errorf("lock user of password token: %w", err)
+		}
 		user, err := postgres.QueryRow[account](ctx, tx, `
 			DELETE FROM password_tokens USING users
 			WHERE token_hash = $1 AND expires_at > $2 AND users.id = user_id AND active

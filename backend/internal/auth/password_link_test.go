@@ -3,6 +3,7 @@ package auth_test
 import (
 	"net/http"
 	"regexp"
+	"sync"
 	"testing"
 	"time"
 
@@ -148,4 +149,19 @@ func TestSetPassword_UserDeactivated_RefusesToken(t *testing.T) {
 	fixture.Staff.Deactivate()
 
 	assert.ErrorIs(t, setPassword(fixture, token, newPassword), auth.ErrInvalidPasswordToken)
+}
+
+func TestSetPassword_TwoLinksOfOneUserAtOnce_AcceptsOneAndRefusesOtherAsRevoked(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	tokens := []string{issueToken(fixture, auth.PurposeInvitation), issueToken(fixture, auth.PurposeReset)}
+
+	results := make([]error, len(tokens))
+	var requests sync.WaitGroup
+	for index, token := range tokens {
+		requests.Go(func() { results[index] = setPassword(fixture, token, newPassword) })
+	}
+	requests.Wait()
+
+	assert.ElementsMatch(t, []error{nil, auth.ErrInvalidPasswordToken}, results)
 }
