@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { NoVenueState } from '../../../components/EmptyState';
@@ -9,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SelectField } from '../../../components/SelectField';
 import { ListSkeleton } from '../../../components/Skeleton';
+import { useClientId } from '../../../hooks/useClientId';
 import { useToday } from '../../../hooks/useNow';
 import { useSelectedVenue } from '../../../hooks/useSelectedVenue';
 import { useCreateManualEntry, useEntryEmployees } from '../../../hooks/useTimeEntries';
@@ -28,12 +27,13 @@ export function ManualEntryFormScreen({ route }: ScreenProps<'ManualEntryForm'>)
   const today = useToday();
   const selectedVenue = useSelectedVenue();
   const createEntry = useCreateManualEntry();
-  const [clientId] = useState(randomUUID);
+  const getClientId = useClientId();
   const { userId = '', venueId = selectedVenue?.id, date = today } = route.params ?? {};
   const header = <ScreenHeader title={t('timeReview.manual.title')} />;
 
   async function saveEntry({ times, ...values }: EntryFormResult) {
-    await createEntry.mutateAsync({ ...values, ...requireClosedTimes(times), clientId });
+    const entry = { ...values, ...requireClosedTimes(times) };
+    await createEntry.mutateAsync({ ...entry, clientId: getClientId(entry) });
     toast.showSuccess(t('timeReview.manual.done'));
     navigation.goBack();
   }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { FakeError } from '../../../../dev/fake-api/FakeApi';
 import { buildCorrectionRequest } from '../../../../dev/fake-api/timeReview';
 import type { MainParamList } from '../../../navigation/types';
 import { startFakeApi } from '../../../../dev/testing/fakeApi';
@@ -57,4 +58,21 @@ test('keeps the input when the request cannot be sent', async () => {
 
   await screen.findByText(/Can’t reach Tapshift/);
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Phone was dead');
+});
+
+test('sends a request that was edited after a failure under a new clientId', async () => {
+  const fakeApi = await openForm(summerTimes);
+  fakeApi.on('post', '/correction-requests', () => {
+    throw new FakeError(500, { code: 'internal', message: 'The response was lost' });
+  });
+  sendWithPresetReason();
+  await screen.findByText('The response was lost');
+  fakeApi.on('post', '/correction-requests', () => buildCorrectionRequest());
+
+  fireEvent.press(screen.getByRole('radio', { name: 'No GPS signal' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Send request' }));
+
+  await screen.findByText('Request sent');
+  const [first, second] = fakeApi.listRequests('post', '/correction-requests');
+  expect(second?.body.clientId).not.toBe(first?.body.clientId);
 });

@@ -1,12 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
 import type { Schemas } from '../../../api/types';
 import { NoVenueState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useProfile } from '../../../context/ProfileContext';
+import { useClientId } from '../../../hooks/useClientId';
 import { useClockActions } from '../../../hooks/useClock';
 import { useCreateCorrectionRequest } from '../../../hooks/useCorrectionRequests';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -47,7 +46,7 @@ function RequestForm({ params, entry }: { params: Params; entry?: Schemas['TimeE
   const { timeZone } = useFormatter();
   const createRequest = useCreateCorrectionRequest();
   const { discardRefusedTime } = useClockActions();
-  const [clientId] = useState(randomUUID);
+  const getClientId = useClientId();
   const { refusedClientId, clockInAt = entry?.clockInAt, clockOutAt = entry?.clockOutAt } = params;
   const defaultVenueId = entry?.venueId ?? params.venueId ?? selectedVenue?.id;
   const header = (
@@ -57,7 +56,7 @@ function RequestForm({ params, entry }: { params: Params; entry?: Schemas['TimeE
   async function sendRequest({ venueId, times, reason }: EntryFormResult) {
     const request = await createRequest.mutateAsync({
       ...requireClosedTimes(times),
-      clientId,
+      clientId: getClientId({ venueId, times, reason }),
       venueId,
       entryId: entry?.id,
       entryClientId: refusedClientId,
