@@ -46,8 +46,11 @@ const dependentQueryKeys: Partial<Record<Topic, QueryKey[]>> = {
   dayOffs: [
     ['timeEntries', 'liveBoard'],
     ['timeEntries', 'pendingActions'],
+    ['timeEntries', 'hoursReport'],
+    ['timeEntries', 'employeeHours'],
   ],
   reports: [['timeEntries', 'pendingActions']],
+  timeEntries: [['finance']],
 };
 
 export async function invalidateTopics(queryClient: QueryClient, topics: readonly Topic[]) {

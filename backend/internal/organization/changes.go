@@ -32,6 +32,11 @@ func (s *Service) auditChange(ctx context.Context, tx *postgres.Tx, actor access
 	return audit.WriteRecord(ctx, tx, s.buildAuditRecord(actor, made))
 }
 
+// announceRosterChange tells the venues' managers to refetch their schedules, which list the employees.
+func (s *Service) announceRosterChange(tx *postgres.Tx, venueIDs []uuid.UUID) {
+	s.Live.PublishAfterCommit(tx, live.Event{Topic: api.LiveTopicSchedule, ManagerVenueIDs: venueIDs})
+}
+
 // changeReferenceData runs an owner's change to data that is part of every user's profile. It audits
 // the change that apply returns and tells the organization's apps to refetch.
 func (s *Service) changeReferenceData(ctx context.Context, actor access.Actor, apply func(tx *postgres.Tx) (change, error)) error {

@@ -76,7 +76,7 @@ func (s *Service) DeactivatePerson(ctx context.Context, actor access.Actor, user
 		if err := auth.RevokeAccess(ctx, tx, userID); err != nil {
 			return err
 		}
-		return s.storeActiveFlag(ctx, tx, actor, userID, false)
+		return s.storeActiveFlag(ctx, tx, actor, person, false)
 	})
 }
 
@@ -92,20 +92,21 @@ func (s *Service) ReactivatePerson(ctx context.Context, actor access.Actor, user
 				return err
 			}
 		}
-		return s.storeActiveFlag(ctx, tx, actor, userID, true)
+		return s.storeActiveFlag(ctx, tx, actor, person, true)
 	})
 }
 
-func (s *Service) storeActiveFlag(ctx context.Context, tx *postgres.Tx, actor access.Actor, userID uuid.UUID, isActive bool) error {
-	if _, err := tx.Exec(ctx, `UPDATE users SET active = $2 WHERE id = $1`, userID, isActive); err != nil {
+func (s *Service) storeActiveFlag(ctx context.Context, tx *postgres.Tx, actor access.Actor, person Person, isActive bool) error {
+	if _, err := tx.Exec(ctx, `UPDATE users SET active = $2 WHERE id = $1`, person.ID, isActive); err != nil {
 		return fmt.Errorf("set active flag: %w", err)
 	}
 	action := "deactivate"
 	if isActive {
 		action = "reactivate"
 	}
-	s.Live.PublishAfterCommit(tx, live.Event{Topic: api.LiveTopicProfile, UserIDs: []uuid.UUID{userID}})
-	return s.auditChange(ctx, tx, actor, change{entityType: "user", entityID: userID, action: action})
+	s.Live.PublishAfterCommit(tx, live.Event{Topic: api.LiveTopicProfile, UserIDs: []uuid.UUID{person.ID}})
+	s.announceRosterChange(tx, person.VenueIDs)
+	return s.auditChange(ctx, tx, actor, change{entityType: "user", entityID: person.ID, action: action})
 }
 
 // lockEmployment is lockPerson for a change that needs PersonPermissions.CanChangeEmployment.

@@ -175,6 +175,7 @@ func (s *Service) insertPeople(ctx context.Context, tx *postgres.Tx, actor acces
 			INSERT INTO hourly_rates SELECT $1, $10, $11::bigint WHERE $11 IS NOT NULL`,
 			userID, actor.OrgID, person.DisplayName, person.Email, person.Role, person.EmployeeNumber, person.Locale,
 			person.VenueIDs, person.PositionIDs, today, person.RateCents)
+		s.announceRosterChange(tx, person.VenueIDs)
 		userIDs, emails = append(userIDs, userID), append(emails, person.Email)
 		records = append(records, s.buildAuditRecord(actor, change{entityType: "user", entityID: userID, action: "create", after: person}))
 	}

@@ -42,6 +42,7 @@ func (s *Service) UpdatePerson(ctx context.Context, actor access.Actor, userID u
 			return err
 		}
 		s.Live.PublishAfterCommit(tx, live.Event{Topic: api.LiveTopicProfile, UserIDs: []uuid.UUID{userID}})
+		s.announceRosterChange(tx, slices.Concat(before.VenueIDs, after.VenueIDs))
 		return s.auditChange(ctx, tx, actor, change{entityType: "user", entityID: userID, action: "update", before: before, after: after})
 	})
 	return mapUserConstraintError(err)
