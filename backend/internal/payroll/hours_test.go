@@ -188,6 +188,18 @@ func TestGetEmployeeHours_EmployeeLeftVenue_StaysVisibleToItsManager(t *testing.
 	fixture.Manager.Get("/hours/" + fixture.Staff.ID.String() + "?" + lastWeek).RequireSuccess()
 }
 
+func TestGetEmployeeHours_PeriodAfterEmployeeLeftVenue_HidesDaysOff(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	insertDailyEntries(fixture, fixture.VenueID, "2026-09-01", 1, "16:00")
+	fixture.Exec(`DELETE FROM user_venues WHERE user_id = $1 AND venue_id = $2`, fixture.Staff.ID, fixture.VenueID)
+	fixture.InsertDayOff(fixture.Staff, "approved", "2026-10-05", "2026-10-06")
+
+	hours := testkit.Decode[api.EmployeeHours](fixture.Manager.Get("/hours/" + fixture.Staff.ID.String() + "?" + lastWeek))
+
+	assert.Zero(t, hours.Row.DaysOff)
+}
+
 func TestGetOwnHours_OtherUsersHaveEntries_ReturnsOnlyOwn(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()

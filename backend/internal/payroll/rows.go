@@ -14,15 +14,19 @@ import (
 	"tapshift/backend/internal/postgres"
 )
 
-// loadRows returns a row for each of userIDs, by name, with the figures of entries.
+// loadRows returns a row for each of userIDs, by name, with the figures of entries. It omits the days
+// off of someone who has left the venues and has no entry there in the period.
 func loadRows(ctx context.Context, querier postgres.Querier, scope scope, userIDs []uuid.UUID, entries []pay.PricedEntry) ([]api.HoursRow, error) {
 	rows, err := postgres.QueryRows[api.HoursRow](ctx, querier, `
 		SELECT users.id AS user_id, display_name AS user_name, employee_number, active,
 			(SELECT coalesce(jsonb_object_agg(type, day_count), '{}') FROM (
 				SELECT type, sum(least(to_date, $4) - greatest(from_date, $3) + 1) AS day_count FROM day_off_requests
-				WHERE user_id = users.id AND status = 'approved' AND from_date <= $4 AND to_date >= $3 GROUP BY type
+				WHERE user_id = users.id AND status = 'approved' AND from_date <= $4 AND to_date >= $3
+					AND (EXISTS (SELECT FROM user_venues WHERE user_id = users.id AND venue_id = ANY($5))
+						OR EXISTS (SELECT FROM time_entries WHERE user_id = users.id AND venue_id = ANY($5) AND work_date BETWEEN $3 AND $4))
+				GROUP BY type
 			) counts) AS days_off
-		FROM users WHERE org_id = $1 AND id = ANY($2) ORDER BY id`, scope.orgID, userIDs, scope.from, scope.to)
+		FROM users WHERE org_id = $1 AND id = ANY($2) ORDER BY id`, scope.orgID, userIDs, scope.from, scope.to, scope.venueIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list employees: %w", err)
 	}
