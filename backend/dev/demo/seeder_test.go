@@ -69,3 +69,20 @@ func TestCreateIsolatedOrganization_AnyTime_StaffCanClockInToRunningShift(t *tes
 			created.Accounts["staff"].ID, server.Now()), now)
 	}
 }
+
+func TestCreateIsolatedOrganization_JustAfterMidnight_EachVenueHasClosedEntryYesterday(t *testing.T) {
+	t.Parallel()
+	server, seeder := newSeeder(t)
+	for dayIndex := range 7 {
+		yesterday := testkit.ParseDate("2026-10-12").AddDays(dayIndex)
+		server.SetNow(testkit.ParseInstant(yesterday.AddDays(1).String() + " 00:05"))
+
+		created, err := seeder.CreateIsolatedOrganization(t.Context(), true)
+
+		require.NoError(t, err)
+		assert.Equal(t, 2, testkit.QueryValue[int](server, `
+			SELECT count(DISTINCT venue_id) FROM time_entries
+			WHERE org_id = (SELECT org_id FROM users WHERE id = $1) AND work_date = $2 AND status = 'closed'`,
+			created.Accounts["staff"].ID, yesterday), yesterday)
+	}
+}

@@ -29,8 +29,10 @@ type recurringShift struct {
 	weekdays string
 }
 
+// Each venue has, on every weekday, a day shift of someone without a running shift. Otherwise yesterday
+// would have no labor cost shortly after midnight.
 var recurringShifts = []recurringShift{
-	{marta, harborBar, headWaiter, afternoon, "xxxxx.x"},
+	{marta, harborBar, headWaiter, afternoon, ".xxxxxx"},
 	{ana, harborBar, bartender, evening, "....xx."},
 	{ana, cornerCafe, barista, morning, ".x....."},
 	{ana, cornerCafe, barista, afternoon, "..x...."},
@@ -40,10 +42,11 @@ var recurringShifts = []recurringShift{
 	{dimitri, harborBar, cook, afternoon, "..xxxxx"},
 	{eva, harborBar, headWaiter, evening, "xx..xx."},
 	{felix, harborBar, bartender, night, "....xx."},
-	{felix, cornerCafe, waiter, afternoon, "xx....."},
+	{felix, harborBar, waiter, afternoon, "x......"},
+	{felix, cornerCafe, waiter, afternoon, ".x....."},
 	{jonas, cornerCafe, barista, morning, "x..xx.."},
 	{giulia, cornerCafe, barista, morning, "..x..xx"},
-	{hugo, cornerCafe, cook, morning, ".x.xxx."},
+	{hugo, cornerCafe, cook, morning, "..xxxx."},
 	{ines, cornerCafe, waiter, afternoon, "...xxxx"},
 	{kasia, cornerCafe, barista, afternoon, "xx...xx"},
 }
