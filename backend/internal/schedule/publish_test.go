@@ -73,6 +73,16 @@ func TestPublishWeek_DraftOnApprovedDayOff_ReturnsConflict(t *testing.T) {
 	publishWeek(fixture).RequireError(http.StatusConflict, "schedule_conflicts")
 }
 
+func TestPublishWeek_PublishedShiftOnApprovedDayOff_BlocksOtherDrafts(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	insertEveningShift(fixture, api.ShiftStatusPublished)
+	fixture.InsertDayOff(fixture.Staff, "approved", "2026-10-16", "2026-10-16")
+	createDraft(fixture, testkit.Object{"userId": fixture.Manager.ID})
+
+	publishWeek(fixture).RequireError(http.StatusConflict, "schedule_conflicts")
+}
+
 func TestPublishWeek_WarningsOnly_Succeeds(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()
