@@ -37,6 +37,8 @@ CREATE TABLE time_entries (
 CREATE UNIQUE INDEX time_entries_open_key ON time_entries (user_id) WHERE status = 'open';
 CREATE INDEX time_entries_user_index ON time_entries (user_id, work_date);
 CREATE INDEX time_entries_venue_index ON time_entries (venue_id, work_date);
+-- Without it, the foreign key scans the whole table for each deleted draft.
+CREATE INDEX time_entries_shift_index ON time_entries (shift_id);
 CREATE INDEX time_entries_unsettled_index ON time_entries (venue_id, work_date) WHERE status = 'open' OR flags <> '{}';
 CREATE INDEX time_entries_coordinates_index ON time_entries (clock_in_at)
     WHERE clock_in_latitude IS NOT NULL OR clock_out_latitude IS NOT NULL;
