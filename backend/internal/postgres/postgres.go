@@ -11,7 +11,6 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"tapshift/backend/internal/apperror"
@@ -43,7 +42,8 @@ type Tx struct {
 }
 
 // Connect opens a pool on databaseURL and verifies that the database answers.
-func Connect(ctx context.Context, databaseURL string) (*DB, error) {
+// Each configure function may change the pool's configuration.
+func Connect(ctx context.Context, databaseURL string, configure ...func(*pgxpool.Config)) (*DB, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
@@ -52,12 +52,9 @@ func Connect(ctx context.Context, databaseURL string) (*DB, error) {
 		config.MaxConns = defaultPoolSize
 	}
 	config.ConnConfig.ConnectTimeout = cmp.Or(config.ConnConfig.ConnectTimeout, defaultConnectTimeout)
-	config.AfterConnect = func(_ context.Context, conn *pgx.Conn) error {
-		// Without ScanLocation, pgx returns instants in the process's local zone.
-		conn.TypeMap().RegisterType(&pgtype.Type{
-			Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-		})
-		return nil
+	config.AfterConnect = registerTypes
+	for _, apply := range configure {
+		apply(config)
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
@@ -96,7 +93,29 @@ func (tx *Tx) AfterCommit(callback func()) {
 // Fields without a column keep their zero value. The result is never nil.
 func QueryRows[T any](ctx context.Context, querier Querier, sql string, args ...any) ([]T, error) {
 	rows, _ := querier.Query(ctx, sql, args...) // CollectRows returns the query's error.
-	return pgx.CollectRows(rows, pgx.RowToStructByNameLax[T])
+	// pgx matches columns to fields for each row. Match them for the first, and reuse its scan targets.
+	var buffer *T
+	var targets []any
+	return pgx.CollectRows(rows, func(row pgx.CollectableRow) (value T, err error) {
+		if buffer == nil {
+			buffer, err = pgx.RowToAddrOfStructByNameLax[T](scanTargetRecorder{row, &targets})
+		} else {
+			err = row.Scan(targets...)
+		}
+		value, *buffer = *buffer, value // Zero the buffer, so that rows share no slice or map.
+		return value, err
+	})
+}
+
+// scanTargetRecorder is a row that stores the arguments of Scan in targets.
+type scanTargetRecorder struct {
+	pgx.CollectableRow
+	targets *[]any
+}
+
+func (r scanTargetRecorder) Scan(targets ...any) error {
+	*r.targets = targets
+	return r.CollectableRow.Scan(targets...)
 }
 
 // QueryRow is QueryRows for one row. It returns apperror.ErrNotFound if there is none.
