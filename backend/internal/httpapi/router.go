@@ -9,6 +9,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
+	"github.com/klauspost/compress/gzhttp"
 
 	"tapshift/backend/internal/access"
 	"tapshift/backend/internal/auth"
@@ -38,6 +39,8 @@ func (o operationRouter) HandleFunc(pattern string, handle func(http.ResponseWri
 	pathItem := o.spec.Paths.Value(path)
 	route := &routers.Route{Spec: o.spec, Path: path, PathItem: pathItem, Method: method, Operation: pathItem.GetOperation(method)}
 	isPublic := route.Operation.Security != nil && len(*route.Operation.Security) == 0
+	// gzhttp leaves photos and responses under 1 KiB, which include every token, uncompressed.
+	handleCompressed := gzhttp.GzipHandler(http.HandlerFunc(handle))
 
 	o.ServeMux.HandleFunc(pattern, func(w http.ResponseWriter, r *http.Request) {
 		w.Header().Set("Cache-Control", "no-store")
@@ -54,7 +57,7 @@ func (o operationRouter) HandleFunc(pattern string, handle func(http.ResponseWri
 			return
 		}
 		appendMultipartEpilogue(r)
-		handle(w, r)
+		handleCompressed(w, r)
 	})
 }
 

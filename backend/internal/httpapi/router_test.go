@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"net/http"
+	"net/http/httptest"
 	"strings"
 	"testing"
 
@@ -53,4 +54,16 @@ func TestReadiness_DatabaseClosed_ReturnsUnavailable(t *testing.T) {
 	server.DB.Close()
 
 	assert.Equal(t, http.StatusServiceUnavailable, server.Send(testkit.Request{Method: http.MethodGet, Path: "/readyz"}).Status)
+}
+
+func TestRouter_LargeResponseAndGzipAccepted_CompressesBody(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	request := httptest.NewRequestWithContext(t.Context(), http.MethodGet, "/me", nil)
+	request.Header = http.Header{"Authorization": {"Bearer " + fixture.Owner.SignIn().AccessToken}, "Accept-Encoding": {"gzip"}}
+	recorder := httptest.NewRecorder()
+
+	fixture.Handler.ServeHTTP(recorder, request)
+
+	assert.Equal(t, "gzip", recorder.Header().Get("Content-Encoding"))
 }
