@@ -7,24 +7,23 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"tapshift/backend/internal/postgres"
 )
 
 // Record describes one change. Before and After are stored as JSON and must not hold
-// coordinates of a person or secrets.
+// coordinates of a person or secrets. The JSON names are the columns of audit_log.
 type Record struct {
-	OrgID uuid.UUID
+	OrgID uuid.UUID `json:"org_id"`
 	// ActorID is nil for a background job or the command line.
-	ActorID    *uuid.UUID
-	EntityType string
-	EntityID   string
-	Action     string
-	Reason     string
-	Before     any
-	After      any
-	CreatedAt  time.Time
+	ActorID    *uuid.UUID `json:"actor_id"`
+	EntityType string     `json:"entity_type"`
+	EntityID   string     `json:"entity_id"`
+	Action     string     `json:"action"`
+	Reason     string     `json:"reason"`
+	Before     any        `json:"before"`
+	After      any        `json:"after"`
+	CreatedAt  time.Time  `json:"created_at"`
 }
 
 // WriteRecord appends record in the transaction that makes the change.
@@ -32,17 +31,13 @@ func WriteRecord(ctx context.Context, tx *postgres.Tx, record Record) error {
 	return WriteRecords(ctx, tx, []Record{record})
 }
 
-// WriteRecords is WriteRecord for several records, in one round trip.
+// WriteRecords is WriteRecord for several records, in one statement.
 func WriteRecords(ctx context.Context, tx *postgres.Tx, records []Record) error {
-	var batch pgx.Batch
-	for _, record := range records {
-		batch.Queue(`
-			INSERT INTO audit_log (org_id, actor_id, entity_type, entity_id, action, reason, before, after, created_at)
-			VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
-			record.OrgID, record.ActorID, record.EntityType, record.EntityID, record.Action, record.Reason,
-			record.Before, record.After, record.CreatedAt)
-	}
-	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
+	_, err := tx.Exec(ctx, `
+		INSERT INTO audit_log (org_id, actor_id, entity_type, entity_id, action, reason, before, after, created_at)
+		SELECT org_id, actor_id, entity_type, entity_id, action, reason, before, after, created_at
+		FROM jsonb_populate_recordset(NULL::audit_log, $1)`, records)
+	if err != nil {
 		return fmt.Errorf("write audit records: %w", err)
 	}
 	return nil

@@ -87,10 +87,11 @@ func (s *Service) replaceDay(ctx context.Context, tx *postgres.Tx, actor access.
 		ON CONFLICT (venue_id, date) DO UPDATE SET revenue_cents = $4, updated_by = $5, updated_at = $6, version = daily_finances.version + 1`,
 		actor.OrgID, key.venueID, key.date, request.RevenueCents, actor.UserID, s.Now())
 	batch.Queue(`DELETE FROM expenses WHERE venue_id = $1 AND date = $2`, key.venueID, key.date)
-	for index, expense := range request.Expenses {
-		batch.Queue(`INSERT INTO expenses (venue_id, date, line_index, category, amount_cents, note) VALUES ($1, $2, $3, $4, $5, $6)`,
-			key.venueID, key.date, index, expense.Category, expense.AmountCents, expense.Note)
-	}
+	batch.Queue(`
+		INSERT INTO expenses (venue_id, date, line_index, category, amount_cents, note)
+		SELECT $1, $2, ordinal - 1, category, "amountCents", coalesce(note, '')
+		FROM ROWS FROM (json_to_recordset($3) AS (category text, "amountCents" bigint, note text))
+			WITH ORDINALITY AS expense (category, "amountCents", note, ordinal)`, key.venueID, key.date, request.Expenses)
 	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return fmt.Errorf("store finance day: %w", err)
 	}

@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/riverqueue/river"
 
 	"tapshift/backend/internal/i18n"
 	"tapshift/backend/internal/mail"
@@ -44,12 +45,11 @@ func (s *Service) EnqueueDueEmails(ctx context.Context) error {
 		if err != nil {
 			return fmt.Errorf("claim due notifications: %w", err)
 		}
-		for _, email := range emails {
-			if err := s.Jobs.Enqueue(ctx, tx, email); err != nil {
-				return err
-			}
+		argsList := make([]river.JobArgs, len(emails))
+		for index, email := range emails {
+			argsList[index] = email
 		}
-		return nil
+		return s.Jobs.EnqueueMany(ctx, tx, argsList)
 	})
 }
 

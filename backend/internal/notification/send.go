@@ -25,6 +25,8 @@ type Message struct {
 	RefType api.NotificationRefType
 	RefID   string
 	Params  Params
+	// CountsByUser sets Params.Count for each recipient separately. It may be nil.
+	CountsByUser map[uuid.UUID]int
 	// EmailIfUnread is set for schedule changes and decisions.
 	EmailIfUnread bool
 }
@@ -46,10 +48,11 @@ func (s *Service) NotifyUsers(ctx context.Context, tx *postgres.Tx, actor access
 	}
 	recipientIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `
 		INSERT INTO notifications (org_id, user_id, kind, params, ref_type, ref_id, email_at, created_at)
-		SELECT org_id, id, $4, $5, $6, $7, $8, $9 FROM users
+		SELECT org_id, id, $4, $5::jsonb || jsonb_strip_nulls(jsonb_build_object('count', $10::jsonb -> id::text)), $6, $7, $8, $9
+		FROM users
 		WHERE org_id = $1 AND id = ANY($2) AND id <> $3 AND active
 		RETURNING user_id`,
-		actor.OrgID, userIDs, actor.UserID, message.Kind, message.Params, message.RefType, message.RefID, emailAt, now)
+		actor.OrgID, userIDs, actor.UserID, message.Kind, message.Params, message.RefType, message.RefID, emailAt, now, message.CountsByUser)
 	if err != nil {
 		return fmt.Errorf("store %s notification: %w", message.Kind, err)
 	}

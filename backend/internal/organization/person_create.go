@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/access"
@@ -156,30 +155,35 @@ func findExistingAccounts(ctx context.Context, querier postgres.Querier, actor a
 }
 
 func (s *Service) insertPeople(ctx context.Context, tx *postgres.Tx, actor access.Actor, people []NewPerson) ([]uuid.UUID, error) {
-	today := calendar.DateOf(s.Now(), actor.Location)
-	var batch pgx.Batch
+	type personRow struct {
+		ID uuid.UUID `json:"id"`
+		NewPerson
+	}
+	var rows []personRow
 	var userIDs []uuid.UUID
 	var emails []string
 	var records []audit.Record
 	for _, person := range people {
 		userID := uuid.New()
-		batch.Queue(`
-			WITH created AS (
-				INSERT INTO users (id, org_id, display_name, email, role, employee_number, locale)
-				VALUES ($1, $2, $3, $4, $5, nullif($6, ''), nullif($7, ''))
-			), memberships AS (
-				INSERT INTO user_venues SELECT $1, unnest($8::uuid[])
-			), held_positions AS (
-				INSERT INTO user_positions SELECT $1, unnest($9::uuid[])
-			)
-			INSERT INTO hourly_rates SELECT $1, $10, $11::bigint WHERE $11 IS NOT NULL`,
-			userID, actor.OrgID, person.DisplayName, person.Email, person.Role, person.EmployeeNumber, person.Locale,
-			person.VenueIDs, person.PositionIDs, today, person.RateCents)
 		s.announceRosterChange(tx, person.VenueIDs)
-		userIDs, emails = append(userIDs, userID), append(emails, person.Email)
+		rows, userIDs, emails = append(rows, personRow{userID, person}), append(userIDs, userID), append(emails, person.Email)
 		records = append(records, s.buildAuditRecord(actor, change{entityType: "user", entityID: userID, action: "create", after: person}))
 	}
-	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
+	_, err := tx.Exec(ctx, `
+		WITH people AS (
+			SELECT * FROM json_to_recordset($2) AS person (id uuid, "displayName" text, email text, role text,
+				"employeeNumber" text, locale text, "venueIds" uuid[], "positionIds" uuid[], "rateCents" bigint)
+		), created AS (
+			INSERT INTO users (id, org_id, display_name, email, role, employee_number, locale)
+			SELECT id, $1, "displayName", email, role, nullif("employeeNumber", ''), nullif(locale, '') FROM people
+		), memberships AS (
+			INSERT INTO user_venues SELECT id, unnest("venueIds") FROM people
+		), held_positions AS (
+			INSERT INTO user_positions SELECT id, unnest("positionIds") FROM people
+		)
+		INSERT INTO hourly_rates SELECT id, $3, "rateCents" FROM people WHERE "rateCents" IS NOT NULL`,
+		actor.OrgID, rows, calendar.DateOf(s.Now(), actor.Location))
+	if err != nil {
 		return nil, fmt.Errorf("insert people: %w", err)
 	}
 	if err := audit.WriteRecords(ctx, tx, records); err != nil {

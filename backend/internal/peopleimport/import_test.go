@@ -71,3 +71,20 @@ func TestPreviewFile_RowBreaksPersonRule_ReportsProblem(t *testing.T) {
 		assert.Equal(t, expectedKey, preview.Rows[1].Problems[0].Message.Key)
 	}
 }
+
+func TestImportFile_TwentyTimesTheRows_RunsAsManyQueries(t *testing.T) {
+	t.Parallel()
+	countQueries := func(rowCount int) int {
+		f := testkit.NewServer(t).CreateFixture()
+		content := []byte("Name,E-mail,Rate\n")
+		for index := range rowCount {
+			content = fmt.Appendf(content, "Gia,gia%d@example.com,12\n", index)
+		}
+		return f.CountQueries(func() {
+			_, err := importFile(f, f.Manager, content)
+			require.NoError(t, err)
+		})
+	}
+
+	assert.Equal(t, countQueries(1), countQueries(20))
+}

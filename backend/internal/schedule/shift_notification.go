@@ -75,23 +75,15 @@ func (s *Service) notifyWeekPublished(ctx context.Context, tx *postgres.Tx, acto
 			shiftCountByUser[*shift.UserID]++
 		}
 	}
-	// Employees with the same count share a message, which keeps the number of queries independent of the team's size.
-	userIDsByShiftCount := map[int][]uuid.UUID{}
-	for userID, shiftCount := range shiftCountByUser {
-		userIDsByShiftCount[shiftCount] = append(userIDsByShiftCount[shiftCount], userID)
+	if len(shiftCountByUser) == 0 {
+		return nil
 	}
-	for shiftCount, userIDs := range userIDsByShiftCount {
-		err := s.notifications.NotifyUsers(ctx, tx, actor, userIDs, notification.Message{
-			Kind: "schedulePublished", RefType: api.NotificationRefTypeScheduleWeek, RefID: monday.String(), EmailIfUnread: true,
-			Params: notification.Params{
-				Texts: map[string]string{"Venue": published[0].VenueName},
-				Dates: map[string]calendar.Date{"Week": monday},
-				Count: &shiftCount,
-			},
-		})
-		if err != nil {
-			return err
-		}
-	}
-	return nil
+	return s.notifications.NotifyUsers(ctx, tx, actor, listAssigneeIDs(published...), notification.Message{
+		Kind: "schedulePublished", RefType: api.NotificationRefTypeScheduleWeek, RefID: monday.String(), EmailIfUnread: true,
+		Params: notification.Params{
+			Texts: map[string]string{"Venue": published[0].VenueName},
+			Dates: map[string]calendar.Date{"Week": monday},
+		},
+		CountsByUser: shiftCountByUser,
+	})
 }

@@ -81,8 +81,10 @@ func lockVenueWeek(ctx context.Context, tx *postgres.Tx, orgID, venueID uuid.UUI
 // listAssigneeIDs returns the distinct employees of shifts.
 func listAssigneeIDs(shifts ...api.Shift) []uuid.UUID {
 	userIDs := []uuid.UUID{}
+	isListed := map[uuid.UUID]bool{}
 	for _, shift := range shifts {
-		if shift.UserID != nil && !slices.Contains(userIDs, *shift.UserID) {
+		if shift.UserID != nil && !isListed[*shift.UserID] {
+			isListed[*shift.UserID] = true
 			userIDs = append(userIDs, *shift.UserID)
 		}
 	}

@@ -18,6 +18,7 @@ import (
 	"tapshift/backend/internal/postgres"
 	"tapshift/backend/internal/services"
 	"tapshift/backend/internal/storage"
+	"tapshift/backend/internal/testkit/sqltrace"
 )
 
 // WaitTimeout bounds how long a test waits for background work.
@@ -31,6 +32,7 @@ type Server struct {
 	DatabaseURL string
 	now         atomic.Pointer[time.Time]
 	mailbox     mailbox
+	tracer      sqltrace.Tracer
 }
 
 // NewServer returns a Server whose clock reads Wednesday 2026-10-14 12:00 in Europe/Berlin.
@@ -41,7 +43,7 @@ func NewServer(t testing.TB, configure ...func(*application.Options)) *Server {
 	server.SetNow(ParseInstant("2026-10-14 12:00"))
 
 	var err error
-	server.DB, err = postgres.Connect(t.Context(), server.DatabaseURL)
+	server.DB, err = server.tracer.Connect(t.Context(), server.DatabaseURL)
 	require.NoError(t, err)
 	t.Cleanup(server.DB.Close)
 
@@ -95,6 +97,9 @@ func QueryValue[T any](s *Server, sql string, args ...any) T {
 	require.NoError(s.T, s.DB.QueryRow(s.T.Context(), sql, args...).Scan(&value))
 	return value
 }
+
+// CountQueries returns the number of statements that the server runs during run.
+func (s *Server) CountQueries(run func()) int { return len(s.tracer.RecordStatements(run)) }
 
 // WaitForMail returns the next e-mail that the server sends.
 func (s *Server) WaitForMail() mail.Message {

@@ -1,6 +1,7 @@
 package web_test
 
 import (
+	"net/http"
 	"net/url"
 	"testing"
 
@@ -71,4 +72,13 @@ func TestSetOvertimeRule_DecimalHours_ListsRule(t *testing.T) {
 		url.Values{"thresholdMinutes": {"38,5"}, "multiplierPercent": {"1.25"}, "effectiveFrom": {"2026-10-12"}})
 
 	assert.Equal(t, "1.25 × pay above 38:30 h From 12 October 2026 In effect", page.getText("main li:first-child"))
+}
+
+func TestCreatePosition_InvalidUTF8_ReturnsBadRequest(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+
+	page := newSignedInBrowser(f, f.Owner).post("/admin/positions", url.Values{"name": {"\xff"}})
+
+	assert.Equal(t, http.StatusBadRequest, page.Status)
 }

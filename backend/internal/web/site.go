@@ -6,6 +6,7 @@ import (
 	"errors"
 	"net/http"
 	"strings"
+	"unicode/utf8"
 
 	"tapshift/backend/internal/apperror"
 	"tapshift/backend/internal/i18n"
@@ -55,7 +56,7 @@ func (s *site) serve(maxBodyBytes int64, handle handlerFunc) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		r.Body = http.MaxBytesReader(w, r.Body, maxBodyBytes)
 		c := &requestContext{Request: r, writer: w, localizer: i18n.FromContext(r.Context()), usesHTTPS: s.usesHTTPS}
-		err := classifyBodyError(r.ParseForm())
+		err := parseForm(r)
 		if err == nil {
 			err = handle(c)
 		}
@@ -68,10 +69,19 @@ func (s *site) serve(maxBodyBytes int64, handle handlerFunc) http.Handler {
 	})
 }
 
-// classifyBodyError keeps nil and a size error, whose message names the limit, and reports any other as malformed.
-func classifyBodyError(err error) error {
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge || err == nil {
-		return err
+// parseForm keeps a size error, whose message names the limit, and reports any other as malformed.
+// It also refuses invalid UTF-8, which encoding/json would replace on its way to the database.
+func parseForm(r *http.Request) error {
+	if err := r.ParseForm(); err != nil {
+		if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+			return err
+		}
+		return errMalformedRequest
 	}
-	return errMalformedRequest
+	for _, values := range r.PostForm {
+		if !utf8.ValidString(strings.Join(values, " ")) {
+			return errMalformedRequest
+		}
+	}
+	return nil
 }
