@@ -103,6 +103,7 @@ func loadDays(ctx context.Context, querier postgres.Querier, orgID uuid.UUID, ve
 		FROM unnest($2::uuid[]) AS venue (id)
 		CROSS JOIN (SELECT $3::date + generate_series(0, $4::date - $3::date) AS date) AS period
 		LEFT JOIN daily_finances AS finances ON finances.org_id = $1 AND finances.venue_id = venue.id AND finances.date = period.date
+			AND finances.venue_id = ANY($2) AND finances.date BETWEEN $3 AND $4 -- Lets a hash join use the primary key.
 		LEFT JOIN users ON users.id = finances.updated_by
 		ORDER BY period.date DESC`, orgID, venueIDs, from, to)
 	if err != nil {

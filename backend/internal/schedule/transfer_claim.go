@@ -19,9 +19,10 @@ var (
 )
 
 // qualifiedSQL holds for a published shift at an active venue of the active user $1, in one of their positions.
+// The array makes the venue an index condition; as a join, PostgreSQL scans every organization's shifts.
 const qualifiedSQL = `shifts.status = 'published'
 	AND EXISTS (SELECT FROM users WHERE id = $1 AND active)
-	AND shifts.venue_id IN (SELECT venue_id FROM user_venues JOIN venues ON id = venue_id WHERE user_id = $1 AND active)
+	AND shifts.venue_id = ANY(ARRAY(SELECT venue_id FROM user_venues JOIN venues ON id = venue_id WHERE user_id = $1 AND active))
 	AND shifts.position_id IN (SELECT position_id FROM user_positions WHERE user_id = $1)`
 
 // selectClaimableSQL yields the shifts that the user $1 may claim at the instant $2, conflicts aside.

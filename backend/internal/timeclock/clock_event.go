@@ -63,10 +63,10 @@ func isClockOutMissed(clockInAt, instant time.Time) bool {
 	return instant.Sub(clockInAt) >= maxOpenDuration
 }
 
-// findUserEntry returns the user's entry that matches condition, or nil. In condition, $3 is value.
-func findUserEntry(ctx context.Context, querier postgres.Querier, orgID, userID uuid.UUID, condition string, value any) (*api.TimeEntry, error) {
+// findUserEntry returns the user's entry that matches condition, or nil. In condition, args start at $3.
+func findUserEntry(ctx context.Context, querier postgres.Querier, orgID, userID uuid.UUID, condition string, args ...any) (*api.TimeEntry, error) {
 	entry, err := postgres.QueryRow[api.TimeEntry](ctx, querier,
-		selectEntrySQL+` WHERE entry.org_id = $1 AND entry.user_id = $2 AND `+condition, orgID, userID, value)
+		selectEntrySQL+` WHERE entry.org_id = $1 AND entry.user_id = $2 AND `+condition, append([]any{orgID, userID}, args...)...)
 	if errors.Is(err, apperror.ErrNotFound) {
 		return nil, nil
 	}

@@ -10,7 +10,7 @@ import (
 
 // GetClockState returns the actor's open entry, if there is one.
 func (s *Service) GetClockState(ctx context.Context, actor access.Actor) (api.ClockState, error) {
-	openEntry, err := findUserEntry(ctx, s.DB, actor.OrgID, actor.UserID, `entry.status = $3`, api.TimeEntryStatusOpen)
+	openEntry, err := findUserEntry(ctx, s.DB, actor.OrgID, actor.UserID, `entry.status = 'open'`)
 	if err != nil || openEntry == nil {
 		return api.ClockState{}, err
 	}

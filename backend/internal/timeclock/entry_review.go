@@ -23,8 +23,8 @@ const selectVenueEmployeesSQL = `
 	LEFT JOIN user_venues ON user_venues.user_id = users.id AND user_venues.venue_id = $2
 	WHERE users.org_id = $1 AND (
 		user_venues.user_id IS NOT NULL OR users.role = 'owner'
-		OR EXISTS (SELECT FROM time_entries WHERE user_id = users.id AND venue_id = $2)
-		OR EXISTS (SELECT FROM shifts WHERE user_id = users.id AND venue_id = $2 AND status = 'published'))`
+		OR users.id IN (SELECT DISTINCT user_id FROM time_entries WHERE venue_id = $2)
+		OR users.id IN (SELECT DISTINCT user_id FROM shifts WHERE venue_id = $2 AND status = 'published'))`
 
 // GetEntryDetail returns an entry with its history and its pending correction request.
 func (s *Service) GetEntryDetail(ctx context.Context, actor access.Actor, entryID uuid.UUID) (api.TimeEntryDetail, error) {
