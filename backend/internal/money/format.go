@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"strconv"
 	"strings"
+	"sync"
 
 	"golang.org/x/text/currency"
 	"golang.org/x/text/language"
@@ -63,7 +64,23 @@ func splitCents(cents int64) (sign, wholePart, fraction string) {
 	return sign, strconv.FormatInt(cents/100, 10), fmt.Sprintf("%02d", cents%100)
 }
 
+type symbolKey struct{ currencyCode, locale string }
+
+var symbolCache sync.Map
+
+// getSymbol caches lookUpSymbol, which builds a printer and would run for each amount of a table.
 func getSymbol(currencyCode, locale string) string {
+	key := symbolKey{currencyCode, locale}
+	cached, _ := symbolCache.Load(key)
+	symbol, isCached := cached.(string)
+	if !isCached {
+		symbol = lookUpSymbol(currencyCode, locale)
+		symbolCache.Store(key, symbol)
+	}
+	return symbol
+}
+
+func lookUpSymbol(currencyCode, locale string) string {
 	unit, err := currency.ParseISO(currencyCode)
 	if err != nil {
 		return currencyCode

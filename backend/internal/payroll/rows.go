@@ -1,6 +1,7 @@
 package payroll
 
 import (
+	"bytes"
 	"context"
 	"fmt"
 	"slices"
@@ -43,7 +44,12 @@ func loadRows(ctx context.Context, querier postgres.Querier, scope scope, userID
 	}
 	// The database's collation depends on how it was created, and may sort "Émile" after "Zoe".
 	collator := collate.New(language.Und)
-	slices.SortStableFunc(rows, func(a, b api.HoursRow) int { return collator.CompareString(a.UserName, b.UserName) })
+	sortKeysByUser := make(map[uuid.UUID][]byte, len(rows))
+	var keyBuffer collate.Buffer
+	for _, row := range rows {
+		sortKeysByUser[row.UserID] = collator.KeyFromString(&keyBuffer, row.UserName)
+	}
+	slices.SortStableFunc(rows, func(a, b api.HoursRow) int { return bytes.Compare(sortKeysByUser[a.UserID], sortKeysByUser[b.UserID]) })
 	return rows, nil
 }
 
