@@ -4,7 +4,7 @@ import type { Translate } from '../i18n/translate';
 import { countDays } from './date';
 import { createOptionalTextRule } from './formRules';
 
-export const MAX_DAY_OFF_DAY_COUNT = 30;
+const MAX_DAY_OFF_DAY_COUNT = 30;
 
 export const dayOffTypes = ['vacation', 'personal', 'sick'] as const;
 

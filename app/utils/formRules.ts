@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Translate } from '../i18n/translate';
 
 export const MAX_TITLE_LENGTH = 120;
-export const MAX_NOTE_LENGTH = 2000;
+const MAX_NOTE_LENGTH = 2000;
 
 export function createOptionalTextRule(t: Translate, limit = MAX_NOTE_LENGTH) {
   return z.string().trim().max(limit, t('common.validation.maxLength', { limit }));

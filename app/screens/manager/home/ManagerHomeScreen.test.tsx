@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { addClockRoutes, buildOpenEntry } from '../../../../dev/fake-api/clock';
 import {
   buildCorrectionRequest,
   buildLiveBoard,
@@ -72,4 +73,13 @@ test('opens the pending correction requests from their row', async () => {
   fireEvent.press(await screen.findByRole('button', { name: /1 correction request/ }));
 
   expect(await screen.findByText('I helped with the delivery')).toBeOnTheScreen();
+});
+
+test('lets a manager who lost their last venue clock out', async () => {
+  const fakeApi = await startFakeApi({ id: 'manager-2', role: 'manager', venues: [] });
+  addClockRoutes(fakeApi, buildOpenEntry('client-1', new Date().toISOString()));
+
+  await renderApp(fakeApi);
+
+  expect(await screen.findByRole('button', { name: 'Clock out' })).toBeOnTheScreen();
 });

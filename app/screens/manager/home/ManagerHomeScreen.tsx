@@ -7,6 +7,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Skeleton } from '../../../components/Skeleton';
 import { VenuePicker } from '../../../components/VenuePicker';
 import { useProfile } from '../../../context/ProfileContext';
+import { useClockStatus } from '../../../hooks/useClock';
 import { useLiveBoard } from '../../../hooks/useLiveBoard';
 import { usePendingActions } from '../../../hooks/useOverview';
 import { useVenueFilter } from '../../../hooks/useSelectedVenue';
@@ -20,12 +21,13 @@ import { YesterdayFigures } from './components/YesterdayFigures';
 
 export function ManagerHomeScreen() {
   const hasVenue = useProfile().venues.length > 0;
+  const { openEntry } = useClockStatus();
   const offlineMessage = useOfflineClockMessage();
   return (
     <Screen header={<GreetingHeader />} offlineMessage={offlineMessage}>
       <ScrollContent>
         {hasVenue ? <Overview /> : <NoVenueState />}
-        {hasVenue && <ClockCard compact />}
+        {(hasVenue || openEntry) && <ClockCard compact />}
       </ScrollContent>
     </Screen>
   );
