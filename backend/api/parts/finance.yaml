@@ -98,7 +98,8 @@ components:
         id: { type: string }
         venueId: { $ref: '#/components/schemas/Id' }
         date: { $ref: '#/components/schemas/Date' }
-        isEntered: { type: boolean, description: 'False until the day is saved, which differs from zero revenue.' }
+        isEntered:
+          { type: boolean, description: 'False until the day is saved, which differs from zero revenue.' }
         version: { type: integer }
         revenueCents: { $ref: '#/components/schemas/Cents' }
         expenses: { type: array, items: { $ref: '#/components/schemas/Expense' } }

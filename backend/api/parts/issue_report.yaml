@@ -17,7 +17,8 @@ paths:
       summary: Submits a report with its photos and notifies the venue's managers
       requestBody:
         required: true
-        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/CreateIssueReportRequest' } } }
+        content:
+          { multipart/form-data: { schema: { $ref: '#/components/schemas/CreateIssueReportRequest' } } }
       responses:
         '201':
           description: The report; for a repeated clientId, the one created before
