@@ -1,31 +1,25 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '../i18n/useTranslation';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { SheetContent, type SheetContentProps } from './SheetContent';
 
-interface Props extends PropsWithChildren {
+interface Props extends SheetContentProps {
   isOpen: boolean;
-  /** Called when the user dismisses the sheet. */
-  onClose: () => void;
-  title?: string;
 }
 
 /**
  * A bottom sheet as tall as its content. The content renders at the navigation root: it can use the
  * app-wide hooks and `useNavigation`, but not `useRoute` or a context provided by the screen.
  */
-export function Sheet({ isOpen, onClose, title, children }: Props) {
-  const t = useTranslation();
+export function Sheet({ isOpen, onClose, ...contentProps }: Props) {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
@@ -70,31 +64,7 @@ export function Sheet({ isOpen, onClose, title, children }: Props) {
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="gap-3 px-4"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
-          {title ? (
-            <View className="flex-row items-center gap-2">
-              <Text role="heading" variant="title" className="flex-1">
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                color="muted"
-                label={t('common.close')}
-                onPress={onClose}
-                className="-mr-2"
-              />
-            </View>
-          ) : null}
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <SheetContent {...contentProps} onClose={onClose} />
     </BottomSheetModal>
   );
 }

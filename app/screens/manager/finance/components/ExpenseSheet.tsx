@@ -69,6 +69,24 @@ export function ExpenseSheet({ day, expense, isOpen, onClose }: Props) {
         isOpen={isOpen}
         title={t(expense ? 'finance.editExpense' : 'finance.addExpense')}
         onClose={onClose}
+        footer={
+          <>
+            <Banner message={errorMessage} />
+            <Button
+              label={t(editor.hasConflict ? 'finance.conflict.save' : 'common.save')}
+              isLoading={isSubmitting}
+              onPress={submit}
+            />
+            {expense && (
+              <Button
+                compact
+                label={t('finance.deleteExpense')}
+                variant="danger"
+                onPress={() => setDeletionStep('confirming')}
+              />
+            )}
+          </>
+        }
       >
         <FormTextField
           control={form.control}
@@ -102,19 +120,6 @@ export function ExpenseSheet({ day, expense, isOpen, onClose }: Props) {
           onSubmitEditing={submit}
         />
         <EditSummary editor={editor} edit={pendingEdit} />
-        <Banner message={errorMessage} />
-        <Button
-          label={t(editor.hasConflict ? 'finance.conflict.save' : 'common.save')}
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
-        {expense && (
-          <Button
-            label={t('finance.deleteExpense')}
-            variant="danger"
-            onPress={() => setDeletionStep('confirming')}
-          />
-        )}
       </Sheet>
       {expense && (
         <ConfirmSheet

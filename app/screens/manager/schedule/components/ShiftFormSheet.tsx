@@ -94,22 +94,26 @@ export function ShiftFormSheet({ isOpen, request, editor, venueId, dates, employ
         isOpen={isOpen && !isConfirmingDiscard}
         title={t(shift ? 'builder.form.editTitle' : 'builder.form.addTitle')}
         onClose={requestClose}
+        footer={
+          <>
+            <Banner message={errorMessage} />
+            <Button
+              label={shift ? t('common.save') : t('builder.form.add', { count: Math.max(1, newShiftCount) })}
+              isLoading={isSubmitting}
+              onPress={submit}
+            />
+          </>
+        }
       >
         <ShiftFormFields form={form} dates={dates} employees={employees} isEditing={shift !== undefined} />
         {shift?.status === 'published' && !errorMessage && (
           <Banner tone="primary" message={t('builder.form.publishedNotice')} />
         )}
-        <Banner message={errorMessage} />
         {newerShift && (
           <View className="rounded-2xl bg-background">
             <ShiftRow shift={newerShift} showsDate />
           </View>
         )}
-        <Button
-          label={shift ? t('common.save') : t('builder.form.add', { count: Math.max(1, newShiftCount) })}
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
       </Sheet>
       <ConfirmSheet
         isOpen={isOpen && isConfirmingDiscard}
