@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { WebSocketLiveConnection } from '../app/services/liveConnection';
 import { createLivePushGateway } from '../app/services/pushGateway';
 import { nativePhotoPicker } from '../app/services/photoPicker';
