@@ -27,7 +27,7 @@ test('acceptance 11: a rejected request reaches the requester with its comment a
   const staffPage = await openApp(staff);
   await openTab(staffPage, 'Requests');
   await expect(staffPage.getByText('Rejected', { exact: true })).toBeVisible();
-  await expect(staffPage.getByText('We are fully booked.', { exact: true })).toBeVisible();
+  await expect(staffPage.getByText('“We are fully booked.”', { exact: true })).toBeVisible();
   const notifications = await callApi(staff, 'GET', '/notifications');
   expect(notifications.items).toMatchObject([
     { kind: 'dayOffRejected', body: expect.stringContaining('We are fully booked.') },

@@ -76,8 +76,7 @@ test('custom dates cover the 26th to the 25th', async ({ openApp, organization }
   for (const date of [addDays(from, -1), from, to, addDays(to, 1)]) await addEntry(organization, date);
   const page = await openApp(organization.accounts.manager);
   await openHours(page);
-  await page.getByRole('button', { name: 'Period: Week' }).click();
-  await page.getByRole('radio', { name: 'Custom dates' }).click();
+  await page.getByRole('button', { name: /^Custom dates/ }).click();
   const calendar = page.getByRole('dialog', { name: 'Custom dates' });
 
   await calendar.getByRole('button', { name: 'Previous' }).click({ clickCount: 2 });

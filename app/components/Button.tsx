@@ -24,6 +24,8 @@ export interface ButtonProps {
   icon?: IconName;
   /** 44 pt high instead of 52, for cards and toolbars. */
   compact?: boolean;
+  /** Shows `icon` without the label, where a large font leaves no room for it. */
+  isIconOnly?: boolean;
   /** Shows a spinner and ignores taps. */
   isLoading?: boolean;
   disabled?: boolean;
@@ -50,9 +52,16 @@ export function Button(props: ButtonProps) {
       ) : (
         icon && <Icon name={icon} color={foreground} />
       )}
-      <Text variant={compact ? 'label' : 'heading'} color={foreground} className="shrink text-center">
-        {label}
-      </Text>
+      {!props.isIconOnly && (
+        <Text
+          variant={compact ? 'label' : 'heading'}
+          color={foreground}
+          maxFontSizeMultiplier={compact ? 1.5 : 2}
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
+      )}
     </Pressable>
   );
 }

@@ -55,3 +55,12 @@ export function ListRow({
     </Pressable>
   );
 }
+
+/** A ListRow as the first child of a Card, which has its own padding. */
+export function CardHeader(props: Props) {
+  return (
+    <View className="-mx-4 -my-3">
+      <ListRow {...props} />
+    </View>
+  );
+}

@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { useTranslation } from '../i18n/useTranslation';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -10,12 +11,14 @@ interface Props {
   /** Omit it to disable the arrow. */
   onNext?: () => void;
   onPressLabel?: () => void;
+  /** Names the picker that `onPressLabel` opens, and marks the label with a caret. */
+  pickerName?: string;
 }
 
-export function PeriodNavigator({ label, onPrevious, onNext, onPressLabel }: Props) {
+export function PeriodNavigator({ label, onPrevious, onNext, onPressLabel, pickerName }: Props) {
   const t = useTranslation();
   const labelText = (
-    <Text variant="label" className="text-center" aria-live="polite">
+    <Text variant="label" className="shrink text-center" aria-live="polite" maxFontSizeMultiplier={1.4}>
       {label}
     </Text>
   );
@@ -26,9 +29,11 @@ export function PeriodNavigator({ label, onPrevious, onNext, onPressLabel }: Pro
         <Pressable
           role="button"
           onPress={() => onPressLabel()}
-          className="min-h-11 flex-1 justify-center active:opacity-60"
+          aria-label={pickerName && `${pickerName}: ${label}`}
+          className="min-h-11 flex-1 flex-row items-center justify-center gap-1 active:opacity-60"
         >
           {labelText}
+          {pickerName ? <Icon name="caret-down" size={12} /> : null}
         </Pressable>
       ) : (
         <View className="flex-1">{labelText}</View>

@@ -42,7 +42,13 @@ export function ScreenHeader({ title, trailing, children }: Props) {
             className="-ml-2.5"
           />
         )}
-        <Text role="heading" variant="title" numberOfLines={2} className="shrink grow pr-1">
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          className="shrink grow pr-1"
+        >
           {title}
         </Text>
         {trailing}

@@ -19,9 +19,9 @@ export function StatTile({ icon, tone, value, label, onPress }: Props) {
       role={onPress && 'button'}
       disabled={!onPress}
       onPress={() => onPress?.()}
-      className="grow flex-row items-center gap-2.5 rounded-2xl bg-surface p-3 active:opacity-70"
+      className="grow flex-row items-center gap-2 rounded-2xl bg-surface py-3 pl-3 pr-1 active:opacity-70"
     >
-      <IconCircle icon={icon} tone={tone} />
+      <IconCircle icon={icon} tone={tone} size={36} />
       <View className="flex-1">
         <Text variant="heading" tabular numberOfLines={1} adjustsFontSizeToFit>
           {value}

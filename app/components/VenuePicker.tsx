@@ -38,7 +38,7 @@ export function VenuePicker({ allowsAll }: { allowsAll?: boolean }) {
         aria-label={`${t('common.venue')}: ${label}`}
         disabled={!hasChoice}
         onPress={() => setIsOpen(true)}
-        className="min-h-11 max-w-44 shrink justify-center active:opacity-70"
+        className="min-h-11 max-w-36 shrink justify-center active:opacity-70"
       >
         <View className="flex-row items-center gap-1 rounded-full bg-neutralTint px-3 py-2">
           <Text

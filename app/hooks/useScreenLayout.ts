@@ -10,3 +10,8 @@ export function useIsTabScreen() {
 export function useHasLargeText() {
   return useWindowDimensions().fontScale >= 1.3;
 }
+
+/** True on phones of about 360×640, where optional lines give way to the content. */
+export function useIsShortWindow() {
+  return useWindowDimensions().height < 700;
+}

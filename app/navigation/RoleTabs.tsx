@@ -48,7 +48,13 @@ export function RoleTabs() {
         <Icon name={focused ? icon : `${icon}-outline`} size={24} color={focused ? 'primary' : 'muted'} />
       ),
       tabBarLabel: ({ focused }) => (
-        <Text variant="micro" color={focused ? 'primary' : 'muted'} numberOfLines={1} className="-mx-1">
+        <Text
+          variant="micro"
+          color={focused ? 'primary' : 'muted'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="-mx-1"
+        >
           {t(labelKey)}
         </Text>
       ),

@@ -9,6 +9,8 @@ const dateStyles = {
   weekday: { weekday: 'long' },
   /** 15 January */
   dayMonth: { day: 'numeric', month: 'long' },
+  /** 15 Jan */
+  dayMonthShort: { day: 'numeric', month: 'short' },
   /** Fri 15 Jan */
   short: { weekday: 'short', day: 'numeric', month: 'short' },
   /** Friday 15 January */
@@ -65,14 +67,13 @@ export function createFormatter(settings: FormatSettings) {
   const formatTime = (instant: Instant) => formatInZone(instant, 'time', timeZone);
 
   /** Formats an inclusive range, naming a shared month once: "11 – 17 January" or "January 11 – 17". */
-  function formatDateRange(from: string, to: string) {
-    if (from === to) return formatDate(from);
-    if (from.slice(0, 7) !== to.slice(0, 7)) return `${formatDate(from)} – ${formatDate(to)}`;
+  function formatDateRange(from: string, to: string, style: 'dayMonth' | 'dayMonthShort' = 'dayMonth') {
+    const [fromText, toText] = [formatDate(from, style), formatDate(to, style)];
+    if (from === to) return fromText;
+    if (from.slice(0, 7) !== to.slice(0, 7)) return `${fromText} – ${toText}`;
     // Taken from the full date, so that German keeps the dot of "11.".
-    const leadingDay = /^\d+\.?/.exec(formatDate(from))?.[0];
-    return leadingDay
-      ? `${leadingDay} – ${formatDate(to)}`
-      : `${formatDate(from)} – ${formatDate(to, 'day')}`;
+    const leadingDay = /^\d+\.?/.exec(fromText)?.[0];
+    return leadingDay ? `${leadingDay} – ${toText}` : `${fromText} – ${formatDate(to, 'day')}`;
   }
 
   return {

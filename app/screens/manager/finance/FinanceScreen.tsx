@@ -50,6 +50,7 @@ export function FinanceScreen({ route }: ScreenProps<'Finance'>) {
             onPrevious={() => setDate(addDays(date, -1))}
             onNext={date < today ? () => setDate(addDays(date, 1)) : undefined}
             onPressLabel={() => setIsCalendarOpen(true)}
+            pickerName={t('finance.chooseDate')}
           />
         </ScreenHeader>
       }

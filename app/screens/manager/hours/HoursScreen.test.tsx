@@ -55,8 +55,7 @@ test('requests the current month when Month is chosen', async () => {
   const fakeApi = await startHoursApi();
   await openHours(fakeApi);
 
-  await pressButton('Period: Week');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Month' }));
+  fireEvent.press(await screen.findByRole('tab', { name: 'Month' }));
 
   const expectedMonth = getMonthOf(getDateOf(Date.now(), 'Europe/Berlin'));
   await waitFor(() =>
@@ -158,7 +157,7 @@ test('opens the review of an item that blocks the export', async () => {
 test('offers a manager neither lock nor reopen', async () => {
   await openHours(await startHoursApi({ organization: lockedOrganization }));
 
-  await screen.findByText('Add a time entry');
+  await screen.findByText('Add time entry');
   expect(screen.queryByText(/Lock payroll|Reopen payroll/)).toBeNull();
 });
 

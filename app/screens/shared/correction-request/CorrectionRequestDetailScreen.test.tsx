@@ -17,7 +17,7 @@ async function openRequestAsManager(overrides: Partial<Schemas['CorrectionReques
   fakeApi.on('patch', '/correction-requests/{id}', () => request);
   await renderApp(fakeApi);
   await navigateTo('CorrectionRequestDetail', { requestId: request.id });
-  await screen.findByText(request.reason);
+  await screen.findByText(`“${request.reason}”`);
   return fakeApi;
 }
 

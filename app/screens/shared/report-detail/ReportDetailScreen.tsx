@@ -1,12 +1,11 @@
-import { View } from 'react-native';
-
 import type { Schemas } from '../../../api/types';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Card, ListCard } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
-import { ListRow } from '../../../components/ListRow';
+import { CardHeader, ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
+import { Quote } from '../../../components/Quote';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -46,16 +45,14 @@ function ReportContent({ report }: { report: Schemas['IssueReport'] }) {
   return (
     <>
       <Card>
-        <View className="flex-row flex-wrap items-center gap-3">
-          <IconCircle {...reportTypeAppearance[report.type]} />
-          <View className="shrink grow">
-            <Text variant="label">{t(`reports.type.${report.type}`)}</Text>
-            <Text variant="caption" color="muted">
-              {report.venueName}
-            </Text>
-          </View>
-          <Badge {...reportStatusAppearance[report.status]} label={t(`reports.status.${report.status}`)} />
-        </View>
+        <CardHeader
+          leading={<IconCircle {...reportTypeAppearance[report.type]} />}
+          title={t(`reports.type.${report.type}`)}
+          subtitle={report.venueName}
+          trailing={
+            <Badge {...reportStatusAppearance[report.status]} label={t(`reports.status.${report.status}`)} />
+          }
+        />
         <Text role="heading" variant="title">
           {report.title}
         </Text>
@@ -74,7 +71,7 @@ function ReportContent({ report }: { report: Schemas['IssueReport'] }) {
             title={report.updatedByName}
             subtitle={joinDetails(t(`reports.status.${report.status}`), formatDateTime(report.updatedAt))}
           >
-            {report.resolutionNote ? <Text selectable>{report.resolutionNote}</Text> : null}
+            <Quote text={report.resolutionNote} />
           </ListRow>
         ) : null}
       </ListCard>

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { Badge } from '../../../components/Badge';
 import { IconCircle } from '../../../components/IconCircle';
+import { Quote } from '../../../components/Quote';
 import { Text } from '../../../components/Text';
 import { useProfile } from '../../../context/ProfileContext';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -56,16 +57,7 @@ export function ReportCard({ report }: { report: Schemas['IssueReport'] }) {
           ))}
         </View>
       )}
-      {report.resolutionNote ? (
-        <View className="rounded-xl bg-background px-3 py-2">
-          <Text variant="caption" numberOfLines={2}>
-            {t('reports.quotedNote', {
-              name: abbreviateName(report.updatedByName ?? ''),
-              note: report.resolutionNote,
-            })}
-          </Text>
-        </View>
-      ) : null}
+      <Quote text={report.resolutionNote} authorName={report.updatedByName} numberOfLines={2} />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Badge {...reportStatusAppearance[report.status]} label={t(`reports.status.${report.status}`)} />
         <Text variant="caption" color="muted">

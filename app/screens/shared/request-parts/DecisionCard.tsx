@@ -1,9 +1,9 @@
 import { Avatar } from '../../../components/Avatar';
 import { ListCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { Quote } from '../../../components/Quote';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { requestStatusTones } from '../../../theme/requestAppearance';
-import { Quote } from './Quote';
 
 interface Props {
   status: keyof typeof requestStatusTones;

@@ -1,7 +1,5 @@
-import { View } from 'react-native';
-
 import { Avatar } from '../../../components/Avatar';
-import { ListRow } from '../../../components/ListRow';
+import { CardHeader } from '../../../components/ListRow';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -25,15 +23,15 @@ export function RequestHeader({ name, label, createdAt, status }: Props) {
   const { formatDate, timeZone } = useFormatter();
   const createdDate = getDateOf(createdAt, timeZone);
   const createdText =
-    createdDate === today ? t('daysOff.askedToday') : t('daysOff.askedOn', { date: formatDate(createdDate) });
+    createdDate === today
+      ? t('daysOff.askedToday')
+      : t('daysOff.askedOn', { date: formatDate(createdDate, 'dayMonthShort') });
   return (
-    <View className="-mx-4 -my-3">
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={joinDetails(label, createdText)}
-        trailing={<RequestStatusBadge status={status} />}
-      />
-    </View>
+    <CardHeader
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={joinDetails(label, createdText)}
+      trailing={<RequestStatusBadge status={status} />}
+    />
   );
 }

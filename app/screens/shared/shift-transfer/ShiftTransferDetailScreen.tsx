@@ -1,11 +1,10 @@
-import { View } from 'react-native';
-
 import { hasErrorCode } from '../../../api/errors';
 import type { Schemas } from '../../../api/types';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryView } from '../../../components/QueryView';
+import { Quote } from '../../../components/Quote';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -18,7 +17,6 @@ import type { ScreenProps } from '../../../navigation/types';
 import { canDecideTransfer, canWithdrawTransfer } from '../../../utils/requestAccess';
 import { ShiftDetails } from '../../staff/shift-detail/components/ShiftDetails';
 import { DecisionCard } from '../request-parts/DecisionCard';
-import { Quote } from '../request-parts/Quote';
 import { ClaimAction } from './components/ClaimAction';
 import { TransferDecisionButtons } from './components/TransferDecisionButtons';
 import { TransferHeader } from './components/TransferHeader';
@@ -80,14 +78,7 @@ function TransferDetails({ transfer }: { transfer: Schemas['ShiftTransfer'] }) {
     <>
       <Card>
         <TransferHeader transfer={transfer} />
-        {transfer.note ? (
-          <View className="gap-0.5">
-            <Text variant="captionStrong" color="muted">
-              {transfer.fromUserName}
-            </Text>
-            <Quote text={transfer.note} />
-          </View>
-        ) : null}
+        <Quote text={transfer.note} authorName={transfer.fromUserName} />
       </Card>
       <Banner tone="primary" message={getHint()} />
       <TransferImpactBanner transfer={transfer} />

@@ -19,7 +19,7 @@ async function openEntry(detail: Schemas['TimeEntryDetail'], profile: Partial<Sc
 test('offers the employee a request and no manager action', async () => {
   await openEntry(buildEntryDetail({ flags: ['offSite'] }));
 
-  expect(screen.getByRole('button', { name: 'Ask for a correction' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Request a correction' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Accept|Void/ })).toBeNull();
 });
 
@@ -37,7 +37,7 @@ test('shows the earlier times and the reason of a correction', async () => {
   await openEntry(buildEntryDetail({}, { history: [change] }));
 
   expect(screen.getByText('Before: 18:30 – 02:00 · 7:30 h')).toBeOnTheScreen();
-  expect(screen.getByText('Came early')).toBeOnTheScreen();
+  expect(screen.getByText('“Came early”')).toBeOnTheScreen();
 });
 
 test('accepts the version that the manager sees', async () => {

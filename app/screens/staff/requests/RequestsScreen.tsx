@@ -8,6 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useOwnDayOffHistory } from '../../../hooks/useDayOffs';
+import { useHasLargeText } from '../../../hooks/useScreenLayout';
 import { useClaimableShifts } from '../../../hooks/useShiftTransfers';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { joinDetails } from '../../../utils/text';
@@ -17,6 +18,7 @@ import { OwnTransferList } from './components/OwnTransferList';
 export function RequestsScreen() {
   const t = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const [section, setSection] = useState<'dayOffs' | 'shifts'>('dayOffs');
   const dayOffsQuery = useOwnDayOffHistory();
   const claimableCount = useClaimableShifts().data?.length ?? 0;
@@ -26,6 +28,7 @@ export function RequestsScreen() {
       compact
       variant="plain"
       icon="repeat"
+      isIconOnly={hasLargeText}
       label={t('availability.title')}
       onPress={() => navigation.navigate('Availability')}
       className="-mr-4 shrink"

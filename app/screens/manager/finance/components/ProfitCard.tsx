@@ -27,7 +27,7 @@ export function ProfitCard({
 
   return (
     <GradientCard gradient={isEntered ? enteredGradient : 'blue'}>
-      <View className="min-h-[26px] flex-row items-center justify-between gap-2">
+      <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="label" color="onAction">
           {t(isLoss ? 'finance.loss' : 'finance.profit')}
         </Text>

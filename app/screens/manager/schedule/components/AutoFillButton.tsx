@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../../../components/Button';
 import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
+import { useHasLargeText } from '../../../../hooks/useScreenLayout';
 import { useToast } from '../../../../hooks/useToast';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { ScheduleEditor } from '../scheduleEditor';
@@ -22,6 +23,7 @@ interface Props {
 export function AutoFillButton({ editor, drafts, onAddUnassigned, onAssign, onUndo }: Props) {
   const t = useTranslation();
   const toast = useToast();
+  const hasLargeText = useHasLargeText();
   const [openSheet, setOpenSheet] = useState<'introduction' | 'result' | null>(null);
   const autoFill = useMutation({
     mutationFn: editor.autoFillWeek,
@@ -48,10 +50,12 @@ export function AutoFillButton({ editor, drafts, onAddUnassigned, onAssign, onUn
       <Button
         compact
         variant="tinted"
+        icon={hasLargeText ? 'sparkles-outline' : undefined}
+        isIconOnly={hasLargeText}
         label={t('availability.autoFill.action')}
         isLoading={autoFill.isPending}
         onPress={() => (hasUnassignedDrafts ? autoFill.mutate() : setOpenSheet('introduction'))}
-        className="shrink grow"
+        className={hasLargeText ? '' : 'shrink grow'}
       />
       <Sheet
         isOpen={openSheet === 'introduction'}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
-import { useHasLargeText } from '../../../../hooks/useScreenLayout';
+import { useHasLargeText, useIsShortWindow } from '../../../../hooks/useScreenLayout';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { ViewSettings } from '../useViewSettings';
 import { TemplatePicker } from './TemplatePicker';
@@ -27,12 +27,14 @@ export function BuilderToolbar(props: Props) {
   const { settings, shiftCount, draftCount, isCopying, onAddCustom, onUndo, onCopy, onPublish } = props;
   const t = useTranslation();
   const hasLargeText = useHasLargeText();
+  const isShortWindow = useIsShortWindow();
   const selectedTemplate = settings.template;
+  const showsHint = !hasLargeText && !(isShortWindow && selectedTemplate);
   const idleLabel = t(shiftCount > 0 ? 'builder.publish.allPublished' : 'builder.publish.action');
 
   return (
     <View className="gap-2 border-t border-border bg-surface px-3 pb-2.5 pt-2">
-      {!hasLargeText && (
+      {showsHint && (
         <Text variant="caption" color="muted" aria-live="polite" className="text-center">
           {selectedTemplate ? t(`builder.hint.${selectedTemplate.name}`) : t('builder.hint.none')}
         </Text>

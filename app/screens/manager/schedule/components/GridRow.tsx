@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { useIsShortWindow } from '../../../../hooks/useScreenLayout';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { abbreviateName, joinDetails } from '../../../../utils/text';
 import type { ScheduleRow } from '../scheduleRows';
@@ -33,10 +34,13 @@ export const GridRow = memo(function GridRow({ row, cellActions }: Props) {
   const t = useTranslation();
   const formatter = useFormatter();
   const nameWidth = useNameColumnWidth();
+  const isShortWindow = useIsShortWindow();
   const isNarrow = nameWidth < NARROW_NAME_WIDTH;
   const rowName = row.employee?.displayName ?? t('builder.unassignedShifts');
   return (
-    <View className={`min-h-control flex-row border-b border-border ${row.employee ? '' : 'bg-background'}`}>
+    <View
+      className={`flex-row border-b border-border ${isShortWindow ? 'min-h-[46px]' : 'min-h-control'} ${row.employee ? '' : 'bg-background'}`}
+    >
       <View className={`justify-center py-0.5 ${isNarrow ? 'pl-1' : 'pl-3'}`} style={{ width: nameWidth }}>
         {row.employee ? (
           <EmployeeLabel employee={row.employee} isNarrow={isNarrow} />

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { useProfile } from '../../../../context/ProfileContext';
 import { useTheme } from '../../../../context/ThemeContext';
+import { useIsShortWindow } from '../../../../hooks/useScreenLayout';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { getShiftAppearance } from '../../../../theme/shiftAppearance';
 import type { Tone } from '../../../../theme/theme';
@@ -57,13 +58,14 @@ interface TemplateButtonProps {
 
 function TemplateButton({ role, label, icon, tone, isSelected, onPress }: TemplateButtonProps) {
   const { colors } = useTheme();
+  const isShortWindow = useIsShortWindow();
   const tintColor = colors[`${tone}Tint`];
   return (
     <Pressable
       role={role}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className="min-h-control min-w-14 shrink grow items-center justify-center gap-0.5 rounded-xl border-2 px-0.5 active:opacity-70"
+      className={`min-w-14 shrink grow items-center justify-center gap-0.5 rounded-xl border-2 px-0.5 active:opacity-70 ${isShortWindow ? 'min-h-11' : 'min-h-control'}`}
       style={{ backgroundColor: tintColor, borderColor: isSelected ? colors[tone] : tintColor }}
     >
       <Icon name={icon} size={18} color={tone} />

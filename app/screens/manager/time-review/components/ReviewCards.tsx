@@ -7,7 +7,7 @@ import { Avatar } from '../../../../components/Avatar';
 import { Badge } from '../../../../components/Badge';
 import { ListCard } from '../../../../components/Card';
 import { ListRow } from '../../../../components/ListRow';
-import { Text } from '../../../../components/Text';
+import { Quote } from '../../../../components/Quote';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useVenueFilter } from '../../../../hooks/useSelectedVenue';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -59,7 +59,7 @@ export function PendingRequestCard({ request }: { request: Schemas['CorrectionRe
       record={request}
       onPress={() => navigation.navigate('CorrectionRequestDetail', { requestId: request.id })}
     >
-      <Text numberOfLines={2}>{request.reason}</Text>
+      <Quote text={request.reason} numberOfLines={2} />
       <View className="mt-1 flex-row flex-wrap gap-1.5">
         <Badge
           tone="primary"

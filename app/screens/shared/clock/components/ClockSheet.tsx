@@ -18,7 +18,7 @@ import { LocationExplanationStep, LocationFailureStep } from './LocationSteps';
 export function ClockSheet({ flow }: { flow: ClockFlow }) {
   const t = useTranslation();
   return (
-    <Sheet isOpen={flow.isSheetOpen} onClose={flow.closeSheet}>
+    <Sheet isOpen={flow.isSheetOpen} accessibilityLabel={t('clock.title')} onClose={flow.closeSheet}>
       <StepContent flow={flow} />
       {flow.step.type !== 'locating' && (
         <Button variant="secondary" label={t('common.close')} onPress={flow.closeSheet} />

@@ -1,20 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import type { Schemas } from '../../../../api/types';
-import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { Columns } from '../../../../components/Columns';
-import { ConfirmSheet } from '../../../../components/ConfirmSheet';
-import { FormTextField } from '../../../../components/TextField';
+import { CommentSheet } from '../../../../components/CommentSheet';
 import { useDecideCorrectionRequest } from '../../../../hooks/useCorrectionRequests';
-import { useSubmit } from '../../../../hooks/useSubmit';
+import { useFormatter } from '../../../../hooks/useFormatter';
 import { useToast } from '../../../../hooks/useToast';
 import { useTranslation } from '../../../../i18n/useTranslation';
-import { createOptionalTextRule } from '../../../../utils/formRules';
+import { joinDetails } from '../../../../utils/text';
 
 export function DecisionActions({
   detail: { request, hasOverlap },
@@ -24,17 +19,9 @@ export function DecisionActions({
   const t = useTranslation();
   const toast = useToast();
   const navigation = useNavigation();
+  const { formatDate, formatTimeRange } = useFormatter();
   const decideRequest = useDecideCorrectionRequest(request.id);
   const [isRejectSheetOpen, setIsRejectSheetOpen] = useState(false);
-  const form = useForm({
-    resolver: zodResolver(z.object({ comment: createOptionalTextRule(t) })),
-    defaultValues: { comment: '' },
-  });
-  const rejection = useSubmit(form, async ({ comment }) => {
-    await decideRequest.mutateAsync({ status: 'rejected', comment });
-    setIsRejectSheetOpen(false);
-    finishDecision(t('timeReview.request.rejected'));
-  });
 
   function finishDecision(message: string) {
     toast.showSuccess(message);
@@ -47,33 +34,40 @@ export function DecisionActions({
       .then(() => finishDecision(t('timeReview.request.approved')), toast.showError);
   }
 
+  async function rejectRequest(comment: string) {
+    await decideRequest.mutateAsync({ status: 'rejected', comment });
+    finishDecision(t('timeReview.request.rejected'));
+  }
+
   return (
     <>
       <Columns>
         <Button
-          variant="danger"
+          variant="secondary"
           label={t('timeReview.request.reject')}
           onPress={() => setIsRejectSheetOpen(true)}
         />
         <Button
           label={t('timeReview.request.approve')}
           disabled={hasOverlap || request.isPayrollLocked}
-          isLoading={decideRequest.isPending && !rejection.isSubmitting}
+          isLoading={decideRequest.isPending && !isRejectSheetOpen}
           onPress={approveRequest}
         />
       </Columns>
-      <ConfirmSheet
+      <CommentSheet
         isOpen={isRejectSheetOpen}
         isDestructive
         title={t('timeReview.request.rejectTitle')}
+        message={joinDetails(
+          request.userName,
+          formatDate(request.workDate, 'short'),
+          formatTimeRange(request.clockInAt, request.clockOutAt),
+        )}
+        fieldLabel={t('timeReview.request.comment')}
         confirmLabel={t('timeReview.request.rejectConfirm')}
-        isLoading={rejection.isSubmitting}
-        onConfirm={rejection.submit}
+        onSubmit={rejectRequest}
         onClose={() => setIsRejectSheetOpen(false)}
-      >
-        <FormTextField control={form.control} name="comment" label={t('timeReview.request.comment')} />
-        <Banner message={rejection.errorMessage} />
-      </ConfirmSheet>
+      />
     </>
   );
 }

@@ -4,6 +4,8 @@ import type { Schemas } from '../../../../api/types';
 import { Avatar } from '../../../../components/Avatar';
 import { Card } from '../../../../components/Card';
 import { Columns } from '../../../../components/Columns';
+import { CardHeader } from '../../../../components/ListRow';
+import { Quote } from '../../../../components/Quote';
 import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -11,7 +13,6 @@ import type { ColorName } from '../../../../theme/theme';
 import { countMinutes } from '../../../../utils/date';
 import { formatDuration } from '../../../../utils/formatter';
 import { joinDetails } from '../../../../utils/text';
-import { Remark } from '../../time-entry/components/Remark';
 import { CorrectionStatusBadge } from './CorrectionStatusBadge';
 
 /** The requested times. While the request is pending, the recorded times and the difference stand beside them. */
@@ -31,16 +32,13 @@ export function RequestSummary({
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <Avatar name={request.userName} />
-        <View className="flex-1">
-          <Text variant="label">{request.userName}</Text>
-          <Text variant="caption" color="muted">
-            {request.venueName}
-          </Text>
-        </View>
-        <CorrectionStatusBadge status={request.status} />
-      </View>
+      <CardHeader
+        leading={<Avatar name={request.userName} />}
+        title={request.userName}
+        subtitle={request.venueName}
+        trailing={<CorrectionStatusBadge status={request.status} />}
+      />
+
       <View className="h-px bg-border" />
       <Columns>
         {isPending && (
@@ -58,14 +56,14 @@ export function RequestSummary({
           </Text>
         </View>
       )}
-      <View>
+      <View className="gap-0.5">
         <Text variant="captionStrong" color="muted">
           {joinDetails(t('timeReview.reason'), formatDateTime(request.createdAt))}
         </Text>
-        <Remark text={request.reason} />
+        <Quote text={request.reason} />
       </View>
       {request.decidedAt ? (
-        <View>
+        <View className="gap-0.5">
           <Text variant="captionStrong" color="muted">
             {joinDetails(
               t(`timeReview.requestStatus.${request.status}`),
@@ -73,7 +71,7 @@ export function RequestSummary({
               formatDateTime(request.decidedAt),
             )}
           </Text>
-          {request.comment ? <Remark text={request.comment} /> : null}
+          <Quote text={request.comment} />
         </View>
       ) : null}
     </Card>

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import type { Schemas } from '../../../../api/types';
+import { Quote } from '../../../../components/Quote';
 import { Text } from '../../../../components/Text';
 import { useTranslation } from '../../../../i18n/useTranslation';
-import { Quote } from '../../request-parts/Quote';
 import { RequestHeader } from '../../request-parts/RequestHeader';
 import { useRequestText } from '../../request-parts/useRequestText';
 

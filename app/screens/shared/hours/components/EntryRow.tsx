@@ -48,7 +48,7 @@ export function EntryRow({ hoursEntry }: { hoursEntry: Schemas['HoursEntry'] }) 
     >
       {!isOnlyVenue && (
         <Text variant="caption" color="muted">
-          {joinDetails(entry.venueName, entry.positionName)}
+          {joinDetails(entry.positionName, entry.venueName)}
         </Text>
       )}
       {overtimeMinutes > 0 && (

@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon } from '../../../../components/Icon';
-import { OptionSheet } from '../../../../components/OptionSheet';
 import { PeriodNavigator } from '../../../../components/PeriodNavigator';
-import { Text } from '../../../../components/Text';
+import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useToday } from '../../../../hooks/useNow';
 import { useHasLargeText } from '../../../../hooks/useScreenLayout';
@@ -20,11 +18,11 @@ import {
 } from '../../../../utils/period';
 import { CustomPeriodSheet } from './CustomPeriodSheet';
 
-const periodKinds: PeriodKind[] = ['week', 'month', 'custom'];
+const presetKinds = ['week', 'month'] as const;
 
 /** Makes a range that needs two lines break after its dash. */
 function preventBreakInEndDate(range: string) {
-  return range.replace(/(– \S+) /, '$1\u00A0');
+  return range.replace(/– (.+)/, (_, endDate: string) => `– ${endDate.replaceAll(' ', '\u00A0')}`);
 }
 
 interface Props {
@@ -38,62 +36,43 @@ export function PeriodPicker({ period, onChange }: Props) {
   const today = useToday();
   const hasLargeText = useHasLargeText();
   const { formatDate, formatDateRange } = useFormatter();
-  const [openSheet, setOpenSheet] = useState<'kind' | 'dates' | null>(null);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const kind = getPeriodKind(period);
 
   function formatPeriod() {
     if (kind === 'month') return formatDate(period.from, 'monthYear');
     const year = period.to.slice(0, 4);
-    const range = formatDateRange(period.from, period.to);
-    const label = today.startsWith(year) ? range : `${range} ${year}`;
-    return hasLargeText ? label : preventBreakInEndDate(label);
+    const range = preventBreakInEndDate(formatDateRange(period.from, period.to, 'dayMonthShort'));
+    return today.startsWith(year) ? range : `${range} ${year}`;
   }
 
   function selectKind(selectedKind: PeriodKind) {
     const anchorDate = clampDate(today, period.from, period.to);
-    if (selectedKind === 'custom') setOpenSheet('dates');
-    else onChange(selectedKind === 'week' ? getWeekOf(anchorDate) : getMonthOf(anchorDate));
+    onChange(selectedKind === 'week' ? getWeekOf(anchorDate) : getMonthOf(anchorDate));
   }
 
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <View className={hasLargeText ? 'gap-2' : 'flex-row items-center gap-2'}>
+      <View className={hasLargeText ? '' : 'flex-1'}>
         <PeriodNavigator
           label={formatPeriod()}
           onPrevious={() => onChange(getAdjacentPeriod(period, -1))}
           onNext={period.to < today ? () => onChange(getAdjacentPeriod(period, 1)) : undefined}
-          onPressLabel={() => setOpenSheet('dates')}
+          onPressLabel={() => setIsCalendarOpen(true)}
+          pickerName={t('payroll.period.chooseDates')}
         />
       </View>
-      <Pressable
-        role="button"
-        aria-label={`${t('payroll.period.title')}: ${t(`payroll.period.${kind}`)}`}
-        onPress={() => setOpenSheet('kind')}
-        className="min-h-11 flex-row items-center gap-1.5 rounded-xl bg-background px-3 active:opacity-70"
-      >
-        {hasLargeText ? (
-          <Icon name="calendar-outline" color="text" />
-        ) : (
-          <Text variant="label">{t(`payroll.period.${kind}`)}</Text>
-        )}
-        <Icon name="chevron-down" size={14} />
-      </Pressable>
-      <OptionSheet
-        isOpen={openSheet === 'kind'}
-        title={t('payroll.period.title')}
-        options={periodKinds.map((value) => ({
-          value,
-          label: t(value === 'custom' ? 'payroll.period.chooseDates' : `payroll.period.${value}`),
-        }))}
+      <SegmentedControl
+        compact={!hasLargeText}
+        options={presetKinds.map((value) => ({ value, label: t(`payroll.period.${value}`) }))}
         value={kind}
-        onSelect={selectKind}
-        onClose={() => setOpenSheet(null)}
+        onChange={selectKind}
       />
       <CustomPeriodSheet
-        isOpen={openSheet === 'dates'}
+        isOpen={isCalendarOpen}
         period={period}
         onChange={onChange}
-        onClose={() => setOpenSheet(null)}
+        onClose={() => setIsCalendarOpen(false)}
       />
     </View>
   );

@@ -21,8 +21,10 @@ export function ProfileSummary() {
       <View className="flex-row items-center gap-4 p-4">
         <Avatar name={profile.displayName} size={64} />
         <View className="flex-1 items-start gap-1">
-          <Text variant="heading">{profile.displayName}</Text>
-          <Text variant="caption" color="muted">
+          <Text variant="heading" className="w-full">
+            {profile.displayName}
+          </Text>
+          <Text variant="caption" color="muted" className="w-full">
             {profile.email}
           </Text>
           <Badge tone="primary" label={t(`account.role.${profile.role}`)} />

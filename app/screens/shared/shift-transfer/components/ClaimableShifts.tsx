@@ -6,6 +6,7 @@ import { Avatar } from '../../../../components/Avatar';
 import { ListCard } from '../../../../components/Card';
 import { IconCircle } from '../../../../components/IconCircle';
 import { ListRow } from '../../../../components/ListRow';
+import { Quote } from '../../../../components/Quote';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
@@ -14,7 +15,6 @@ import { useTranslation } from '../../../../i18n/useTranslation';
 import { getShiftAppearance } from '../../../../theme/shiftAppearance';
 import { abbreviateName, joinDetails } from '../../../../utils/text';
 import { ShiftDetails } from '../../../staff/shift-detail/components/ShiftDetails';
-import { Quote } from '../../request-parts/Quote';
 import { useRequestText } from '../../request-parts/useRequestText';
 import { ClaimAction } from './ClaimAction';
 

@@ -4,6 +4,7 @@ import type { Schemas } from '../../../../api/types';
 import { ListCard } from '../../../../components/Card';
 import type { IconName } from '../../../../components/Icon';
 import { IconCircle } from '../../../../components/IconCircle';
+import { Quote } from '../../../../components/Quote';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../hooks/useFormatter';
@@ -11,7 +12,6 @@ import { useTranslation } from '../../../../i18n/useTranslation';
 import type { Tone } from '../../../../theme/theme';
 import { getDateOf } from '../../../../utils/date';
 import { joinDetails } from '../../../../utils/text';
-import { Remark } from './Remark';
 import { useEntryTimeText } from './useEntryTimeText';
 
 const actionAppearances: Record<Schemas['TimeEntryAction'], { icon: IconName; tone: Tone }> = {
@@ -71,7 +71,7 @@ function HistoryRow({ change }: { change: Schemas['TimeEntryChange'] }) {
         {clearedFlags.map((flag) => (
           <Text key={flag}>{t(`timeReview.flag.${flag}`)}</Text>
         ))}
-        {change.reason ? <Remark text={change.reason} /> : null}
+        <Quote text={change.reason} />
       </View>
     </View>
   );

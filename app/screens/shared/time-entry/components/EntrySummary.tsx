@@ -5,6 +5,7 @@ import { Avatar } from '../../../../components/Avatar';
 import { Badge } from '../../../../components/Badge';
 import { Card } from '../../../../components/Card';
 import { Columns } from '../../../../components/Columns';
+import { CardHeader } from '../../../../components/ListRow';
 import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useNow } from '../../../../hooks/useNow';
@@ -32,16 +33,15 @@ export function EntrySummary({ entry }: { entry: Schemas['TimeEntry'] }) {
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <Avatar name={entry.userName} />
-        <View className="flex-1">
-          <Text variant="label">{entry.userName}</Text>
-          <Text variant="caption" color="muted">
-            {joinDetails(entry.positionName, entry.venueName)}
-          </Text>
-        </View>
-        <Badge label={t(`timeReview.entryStatus.${entry.status}`)} tone={statusTones[entry.status]} />
-      </View>
+      <CardHeader
+        leading={<Avatar name={entry.userName} />}
+        title={entry.userName}
+        subtitle={joinDetails(entry.positionName, entry.venueName)}
+        trailing={
+          <Badge label={t(`timeReview.entryStatus.${entry.status}`)} tone={statusTones[entry.status]} />
+        }
+      />
+
       <View>
         <Text
           variant="display"

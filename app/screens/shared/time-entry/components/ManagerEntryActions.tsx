@@ -25,7 +25,7 @@ export function ManagerEntryActions({ entry }: { entry: Schemas['TimeEntry'] }) 
     <Columns>
       <Button
         label={t(isOpen ? 'timeReview.entry.closeOrCorrect' : 'timeReview.entry.correct')}
-        variant={canAccept ? 'tinted' : 'primary'}
+        variant={canAccept ? 'secondary' : 'primary'}
         onPress={() => navigation.navigate('TimeEntryCorrection', { entryId: entry.id })}
       />
       {canAccept && (

@@ -5,7 +5,7 @@ import type { Schemas } from '../../../../api/types';
 import { ListCard } from '../../../../components/Card';
 import { IconCircle } from '../../../../components/IconCircle';
 import { ListRow } from '../../../../components/ListRow';
-import { Text } from '../../../../components/Text';
+import { Quote } from '../../../../components/Quote';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { dayOffAppearances } from '../../../../theme/requestAppearance';
@@ -31,11 +31,8 @@ export function OwnDayOffRow({ dayOff }: { dayOff: Schemas['DayOff'] }) {
         onPress={() => navigation.navigate('DayOffDetail', { dayOffId: dayOff.id })}
       />
       {dayOff.comment ? (
-        <View className="gap-0.5 px-4 py-3">
-          <Text variant="captionStrong" color="muted">
-            {dayOff.decidedByName}
-          </Text>
-          <Text numberOfLines={3}>{dayOff.comment}</Text>
+        <View className="px-4 py-3">
+          <Quote text={dayOff.comment} authorName={dayOff.decidedByName} numberOfLines={3} />
         </View>
       ) : null}
     </ListCard>
