@@ -133,7 +133,7 @@ test('staff ask for a correction, and approval changes the entry', async ({ open
   await staffPage.getByRole('button', { name: 'This week' }).click();
   if (workDate < getWeekStart(getToday())) await staffPage.getByRole('button', { name: 'Previous' }).click();
   await staffPage.getByRole('button', { name: /10:00 – 18:00/ }).click();
-  await staffPage.getByRole('button', { name: 'Ask for a correction' }).click();
+  await staffPage.getByRole('button', { name: 'Request a correction' }).click();
   await chooseTime(staffPage, 'Clock-in', '09:15');
   await staffPage.getByRole('radio', { name: 'No GPS signal' }).click();
   await staffPage.getByRole('button', { name: 'Send request' }).click();

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { expectNoAxeViolations } from './support/accessibility';
 import { API_URL } from './support/environment';
 import { callApi, expect, signIn } from './support/fixtures';
 import { test } from './support/productionServer';
@@ -36,12 +36,6 @@ async function allowPreviewOrigin(preview: Page, serverUrl: string) {
     const response = await route.fetch();
     await route.fulfill({ response, headers: { ...response.headers(), 'access-control-allow-origin': '*' } });
   });
-}
-
-async function expectNoAxeViolations(page: Page, pageName: string) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const problems = violations.flatMap(({ id, nodes }) => nodes.map(({ target }) => `${id}: ${target}`));
-  expect.soft(problems, pageName).toEqual([]);
 }
 
 test('an empty database leads to a staff member signed in to the app', async ({

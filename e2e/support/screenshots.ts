@@ -2,18 +2,24 @@ import type { Page, Route } from '@playwright/test';
 
 import { API_URL } from './environment';
 import { callApi, expect, type Account } from './fixtures';
+import { waitForData } from './screens';
 
 export const SMALL_PHONE = { viewport: { width: 360, height: 640 } };
 
 /** Lets sheets and navigation settle. Screenshots assert nothing about time. */
 const SETTLE_DELAY_MS = 400;
 
+/** Writes screenshots/<name>.png. */
+export async function captureImage(page: Page, name: string) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: `screenshots/${name}.png` });
+}
+
 /** Writes screenshots/<name>-light.png and screenshots/<name>-dark.png. */
 export async function captureScreen(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(SETTLE_DELAY_MS);
-    await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
+    await captureImage(page, `${name}-${colorScheme}`);
   }
 }
 
@@ -45,7 +51,8 @@ export async function captureStates(
 
   await page.unroute(matchesRequest);
   await retryButton.click();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(retryButton).toBeHidden();
+  await waitForData(page);
   await captureScreen(page, name);
 
   await page.context().setOffline(true);
