@@ -1,63 +1,23 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
-import { fromZonedTime } from 'date-fns-tz';
 
 import { addDays, getMonthStart, getWeekStart } from '../app/utils/date';
-import { ORGANIZATION_TIMEZONE } from './support/environment';
-import { callApi, expect, getToday, openTab, test, type Organization } from './support/fixtures';
-
-const lastMonday = addDays(getWeekStart(getToday()), -7);
-
-function buildEntryTimes(date: string) {
-  return {
-    clockInAt: fromZonedTime(`${date}T09:00`, ORGANIZATION_TIMEZONE),
-    clockOutAt: fromZonedTime(`${date}T18:00`, ORGANIZATION_TIMEZONE),
-  };
-}
-
-/** Adds nine hours for the account `newStaff`, who earns 10.00. */
-function addEntry({ accounts, venueIds }: Organization, date: string) {
-  const entry = {
-    userId: accounts.newStaff.id,
-    venueId: venueIds[0],
-    reason: 'Paper timesheet',
-    ...buildEntryTimes(date),
-  };
-  return callApi(accounts.owner, 'POST', '/time-entries/manual', entry);
-}
-
-async function add45HoursLastWeek(organization: Organization) {
-  for (const dayIndex of [0, 1, 2, 3, 4]) await addEntry(organization, addDays(lastMonday, dayIndex));
-}
-
-async function openHours(page: Page) {
-  await openTab(page, 'Team');
-  await page.getByRole('tab', { name: 'Hours & cost' }).click();
-}
-
-async function openLastWeek(page: Page) {
-  await openHours(page);
-  await page.getByRole('button', { name: 'Previous' }).click();
-}
+import { callApi, expect, getToday, test } from './support/fixtures';
+import {
+  add45HoursLastWeek,
+  addEntry,
+  buildEntryTimes,
+  lastMonday,
+  openHours,
+  openLastWeek,
+} from './support/payroll';
 
 async function downloadExport(page: Page, optionName: string) {
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: optionName }).click();
   return readFile(await (await download).path(), 'utf8');
 }
-
-test('45 hours at 10.00 show as 40 regular, 5 overtime and 475.00', async ({ openApp, organization }) => {
-  await add45HoursLastWeek(organization);
-  const page = await openApp(organization.accounts.manager);
-
-  await openLastWeek(page);
-
-  await expect(page.getByRole('button', { name: /Noah/ })).toContainText(
-    '€475.0040:00 regular · 5:00 overtime',
-  );
-  await expect(page.getByLabel('Total: €475.00, 40:00 regular · 5:00 overtime')).toBeVisible();
-});
 
 test('an employee’s row opens their entries', async ({ openApp, organization }) => {
   await add45HoursLastWeek(organization);

@@ -1,42 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { API_URL } from './support/environment';
 import { callApi, expect, openTab, test } from './support/fixtures';
-import { attachPhotos } from './support/reports';
-
-const TITLE = 'Glass washer is leaking';
-
-async function fillReport(page: Page) {
-  await openTab(page, 'Report');
-  await page.getByRole('radio', { name: 'Damage' }).click();
-  await page.getByLabel('Title').fill(TITLE);
-}
-
-test('a damage report with two photos is open, has its resized photos and notifies the manager', async ({
-  openApp,
-  organization,
-}) => {
-  const page = await openApp(organization.accounts.staff);
-  await fillReport(page);
-  await attachPhotos(page, [
-    [2000, 1000],
-    [600, 800],
-  ]);
-
-  await page.getByRole('button', { name: 'Send to managers' }).click();
-
-  await page.getByRole('button', { name: new RegExp(`${TITLE}.*Open`) }).click();
-  await expect(page.getByRole('button', { name: 'Photo 1 of 2' }).locator('img')).toHaveJSProperty(
-    'naturalWidth',
-    1600,
-  );
-  await expect(page.getByRole('button', { name: 'Photo 2 of 2' }).locator('img')).toHaveJSProperty(
-    'naturalWidth',
-    600,
-  );
-  const notifications = await callApi(organization.accounts.manager, 'GET', '/notifications');
-  expect(notifications.items).toMatchObject([{ title: 'Damage at Harbor Bar', body: `Ana Ruiz: ${TITLE}` }]);
-});
+import { fillReport } from './support/reports';
 
 test('a report whose response is lost is stored once after a restart', async ({ openApp, organization }) => {
   const page = await openApp(organization.accounts.staff);

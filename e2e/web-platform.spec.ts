@@ -6,29 +6,18 @@ import { expectNoAxeViolations } from './support/accessibility';
 import { API_URL } from './support/environment';
 import { callApi, expect, signIn } from './support/fixtures';
 import { test } from './support/productionServer';
-import { DESKTOP, signInToWeb, uploadPeople, visitOwnerPages } from './support/webPlatform';
+import {
+  addPerson,
+  DESKTOP,
+  setPassword,
+  signInToWeb,
+  uploadPeople,
+  visitOwnerPages,
+} from './support/webPlatform';
 
 const SMALL_PHONE_WIDTH = 360;
 
 test.use(DESKTOP);
-
-async function setPassword(page: Page, link: string, password: string) {
-  await page.goto(link);
-  await page.getByLabel('New password').fill(password);
-  await page.getByRole('button', { name: 'Save password' }).click();
-  await expect(page.getByRole('heading', { name: 'Password saved' })).toBeVisible();
-}
-
-async function addPerson(page: Page, person: { name: string; email: string; role: string }) {
-  await page.getByRole('link', { name: 'Add person' }).click();
-  await page.getByLabel('Name').fill(person.name);
-  await page.getByLabel('E-mail').fill(person.email);
-  await page.getByRole('radio', { name: person.role }).check();
-  await page.getByRole('checkbox', { name: 'Harbor Bar' }).check();
-  await page.getByLabel('Hourly rate').fill('14,50');
-  await page.getByRole('button', { name: 'Add and invite' }).click();
-  await expect(page.getByRole('heading', { name: 'Invitation pending' })).toBeVisible();
-}
 
 /** The release binary sends no CORS headers, which a phone does not need and the browser preview does. */
 async function allowPreviewOrigin(preview: Page, serverUrl: string) {

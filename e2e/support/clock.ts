@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { Schemas } from '../../app/api/types';
-import { getDateOf, getTimeOfDayOf, getWeekStart } from '../../app/utils/date';
+import { addDays, getDateOf, getTimeOfDayOf, getWeekStart } from '../../app/utils/date';
 import type { LocationScenario } from '../../dev/stand-ins/location';
 import { ORGANIZATION_TIMEZONE } from './environment';
-import { callApi, expect, type Account, type Organization } from './fixtures';
+import { callApi, expect, getToday, type Account, type Organization } from './fixtures';
 
 const HOUR_MS = 3_600_000;
 
@@ -63,4 +63,14 @@ export function relaunchWithLocation(page: Page, scenario: LocationScenario) {
 /** Waits until the throttled write of the query cache contains `text`. */
 export function waitForCachedText(page: Page, text: string) {
   return expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
+}
+
+export async function listEntries(account: Account) {
+  const path = `/me/hours?from=${addDays(getToday(), -2)}&to=${addDays(getToday(), 1)}`;
+  const hours: Schemas['OwnHours'] = await callApi(account, 'GET', path);
+  return hours.entries.map(({ entry }) => entry);
+}
+
+export async function listStatuses(account: Account) {
+  return (await listEntries(account)).map((entry) => entry.status);
 }

@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { expect } from './fixtures';
+import { expect, openTab } from './fixtures';
+
+export const REPORT_TITLE = 'Glass washer is leaking';
+
+export async function fillReport(page: Page) {
+  await openTab(page, 'Report');
+  await page.getByRole('radio', { name: 'Damage' }).click();
+  await page.getByLabel('Title').fill(REPORT_TITLE);
+}
 
 /** Attaches one generated PNG of each size through the Gallery button. */
 export async function attachPhotos(page: Page, sizes: [width: number, height: number][]) {

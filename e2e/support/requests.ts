@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Schemas } from '../../app/api/types';
 import { addDays, getWeekStart } from '../../app/utils/date';
-import { callApi, getToday, openTab, type Organization } from './fixtures';
+import { callApi, getToday, openTab, type Account, type Organization } from './fixtures';
 
 /** Returns a date of next week, which has not started at any hour. `dayIndex` 0 is Monday. */
 export function getNextWeekDate(dayIndex: number) {
@@ -38,4 +38,8 @@ export async function confirmAction(page: Page, name: string, comment?: string) 
   const sheet = page.getByRole('dialog');
   if (comment) await sheet.getByLabel('Comment (optional)').fill(comment);
   await sheet.getByRole('button', { name, exact: true }).click();
+}
+
+export function requestDayOff(account: Account, date: string) {
+  return callApi(account, 'POST', '/day-offs', { from: date, to: date, type: 'personal' });
 }

@@ -20,6 +20,31 @@ export async function signInToWeb(
   await expect(page.locator('body.signed-in')).toBeVisible();
 }
 
+export async function setPassword(page: Page, link: string, password: string) {
+  await page.goto(link);
+  await page.getByLabel('New password').fill(password);
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await expect(page.getByRole('heading', { name: 'Password saved' })).toBeVisible();
+}
+
+export async function addPerson(page: Page, person: { name: string; email: string; role: string }) {
+  await page.getByRole('link', { name: 'Add person' }).click();
+  await page.getByLabel('Name').fill(person.name);
+  await page.getByLabel('E-mail').fill(person.email);
+  await page.getByRole('radio', { name: person.role }).check();
+  await page.getByRole('checkbox', { name: 'Harbor Bar' }).check();
+  await page.getByLabel('Hourly rate').fill('14,50');
+  await page.getByRole('button', { name: 'Add and invite' }).click();
+  await expect(page.getByRole('heading', { name: 'Invitation pending' })).toBeVisible();
+}
+
+/** Returns a new link for the invited person whose page is open. */
+export async function issueInvitationLink(page: Page) {
+  await page.locator('form[action$=invitation-link] button').click();
+  const { pathname, search } = new URL(await page.locator('#invitationLink').inputValue());
+  return API_URL + pathname + search;
+}
+
 export async function uploadPeople(page: Page, csv: string) {
   await page.goto(`${API_URL}/admin/people/import`);
   await page
@@ -62,11 +87,10 @@ export async function visitOwnerPages(page: Page, staff: Account, visit: (name: 
   await page.locator('[type=checkbox][name=venueIds]').first().check();
   await page.locator('#rateCents').fill('12,50');
   await page.keyboard.press('Enter');
-  await page.locator('form[action$=invitation-link] button').click();
-  const invitationLink = new URL(await page.locator('#invitationLink').inputValue());
+  const invitationLink = await issueInvitationLink(page);
   await visit('person-invited');
 
-  await page.goto(API_URL + invitationLink.pathname + invitationLink.search);
+  await page.goto(invitationLink);
   await visit('set-password');
 
   await page.goto(`${API_URL}/admin/audit-log`);
