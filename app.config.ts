@@ -21,6 +21,13 @@ const config: ExpoConfig = {
     package: 'app.tapshift',
     // Without it, Android 12 and later may delay a reminder.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // WRITE_EXTERNAL_STORAGE stays, because the image picker needs it for the camera on Android 9 and earlier.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    // A backup would restore reminders and permission state without the session that they belong to.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: tokens.light.action },
   },
   extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
@@ -28,7 +35,8 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-image',
     ['expo-localization', { supportedLocales: ['en', ...translatedLocales] }],
-    'expo-notifications',
+    // Android draws only the icon's alpha channel.
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: tokens.light.action }],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],

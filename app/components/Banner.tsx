@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
 import { Icon, type IconName } from './Icon';
@@ -20,6 +20,12 @@ interface Props extends PropsWithChildren {
 
 export function Banner({ message, tone = 'danger', children }: Props) {
   const { colors } = useTheme();
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios' && tone === 'danger' && message)
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
+
   if (!message) return null;
   return (
     <View className="gap-2 rounded-xl px-3.5 py-3" style={{ backgroundColor: colors[`${tone}Tint`] }}>

@@ -42,7 +42,11 @@ export function Calendar({ from, to = from, minDate, maxDate, markedDates, onSel
         onPress={() => onSelect(date)}
         className={`h-11 flex-1 active:opacity-60 ${isSelected ? 'bg-primaryTint' : ''} ${date === from ? 'rounded-l-xl' : ''} ${date === to ? 'rounded-r-xl' : ''} ${isDisabled ? 'opacity-30' : ''}`}
       >
-        <View className={`flex-1 items-center justify-center rounded-xl ${isEndpoint ? 'bg-action' : ''}`}>
+        <View
+          // Android drops the radius of a flattened view that gains a background (react-native issue 52415).
+          collapsable={false}
+          className={`flex-1 items-center justify-center rounded-xl ${isEndpoint ? 'bg-action' : ''}`}
+        >
           <Text
             variant={isSelected || date === today ? 'label' : 'body'}
             color={isEndpoint ? 'onAction' : restingColor}

@@ -23,8 +23,9 @@ export function Screen({ header, footer, offlineMessage, children }: Props) {
   const bottomInset = useIsTabScreen() ? 0 : safeBottom;
 
   // Android is edge-to-edge and no longer resizes the window, so both platforms use padding.
+  // The negative offset lets the keyboard cover the bottom inset.
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={{ flex: 1 }}>
       {header}
       {!isOnline && (
         <View accessible aria-live="polite" className="flex-row items-center gap-2 bg-warningTint px-4 py-2">

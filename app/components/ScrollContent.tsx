@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 
 const contentStyle = { flexGrow: 1, gap: 12, padding: 16 };
@@ -21,9 +22,17 @@ export function ScrollContent({ children }: PropsWithChildren) {
 
 /** A form's scrolling body. */
 export function FormContent({ children }: PropsWithChildren) {
+  const { scrollRef, contentRef, onLayout } = useFocusedInputScroll();
   return (
-    <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
-      {children}
+    <ScrollView
+      ref={scrollRef}
+      onLayout={onLayout}
+      contentContainerStyle={{ flexGrow: 1 }}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View ref={contentRef} collapsable={false} style={contentStyle}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

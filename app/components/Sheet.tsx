@@ -4,6 +4,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,28 +19,30 @@ interface Props extends SheetContentProps {
 /**
  * A bottom sheet as tall as its content. The content renders at the navigation root: it can use the
  * app-wide hooks and `useNavigation`, but not `useRoute` or a context provided by the screen.
+ * The sheet hides while its screen is not focused, for example after a tap on a notification.
  */
 export function Sheet({ isOpen, onClose, ...contentProps }: Props) {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
+  const isVisible = useIsFocused() && isOpen;
 
   useEffect(() => {
-    if (isOpen === isPresented.current) return;
-    isPresented.current = isOpen;
+    if (isVisible === isPresented.current) return;
+    isPresented.current = isVisible;
     Keyboard.dismiss();
-    if (isOpen) sheet.current?.present();
+    if (isVisible) sheet.current?.present();
     else sheet.current?.dismiss();
-  }, [isOpen]);
+  }, [isVisible]);
 
   useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
+    if (!isVisible || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       sheet.current?.dismiss();
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen]);
+  }, [isVisible]);
 
   function handleDismiss() {
     if (!isPresented.current) return;

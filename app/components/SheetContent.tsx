@@ -1,8 +1,9 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useTranslation } from '../i18n/useTranslation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -22,10 +23,16 @@ export function SheetContent({ title, accessibilityLabel, footer, onClose, child
   const bottomPadding = useSafeAreaInsets().bottom + 16;
   // The sheet takes its height from the scroll content, which therefore reserves the footer's height.
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollRef, contentRef, onLayout } =
+    useFocusedInputScroll<BottomSheetScrollViewMethods>(footerHeight);
   return (
     <View role="dialog" aria-modal aria-label={title ?? accessibilityLabel} className="flex-1">
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View className="gap-3 px-4" style={{ paddingBottom: footer ? footerHeight : bottomPadding }}>
+      <BottomSheetScrollView ref={scrollRef} onLayout={onLayout} keyboardShouldPersistTaps="handled">
+        <View
+          ref={contentRef}
+          className="gap-3 px-4"
+          style={{ paddingBottom: footer ? footerHeight : bottomPadding }}
+        >
           {title ? (
             <View className="flex-row items-center gap-2">
               <Text role="heading" variant="title" className="flex-1">

@@ -23,7 +23,9 @@ export function SwitchRow({ title, subtitle, value, onChange }: Props) {
         ) : null}
       </View>
       <Switch
-        aria-label={title}
+        accessible
+        // Switch does not map aria-label.
+        accessibilityLabel={title}
         hitSlop={12}
         value={value}
         onValueChange={onChange}

@@ -19,11 +19,16 @@ const maxFontScales: Partial<Record<keyof typeof textStyles, number>> = {
 
 export function Text({ variant = 'body', color = 'text', tabular, style, ...props }: Props) {
   const { colors } = useTheme();
+  const { lineHeight, ...fontStyle } = textStyles[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
+      // Unlike View, React Native's Text does not map aria-live.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[
-        textStyles[variant],
+        fontStyle,
+        // With a fixed line height, iOS can shrink text that fits down to 4 pt (react-native issue 52642).
+        props.adjustsFontSizeToFit ? { minHeight: lineHeight } : { lineHeight },
         { color: colors[color] },
         tabular && { fontVariant: ['tabular-nums'] },
         style,

@@ -47,6 +47,8 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // Otherwise the keyboard would correct and learn a revealed password.
+          autoCorrect={!secureTextEntry}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           onFocus={(event) => {
             setIsFocused(true);

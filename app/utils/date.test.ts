@@ -1,4 +1,12 @@
-import { addDays, getDateOf, getMonthEnd, getMonthStart, getWeekStart, selectRangeDate } from './date';
+import {
+  addDays,
+  getDateOf,
+  getMonthEnd,
+  getMonthStart,
+  getTimeOfDayOf,
+  getWeekStart,
+  selectRangeDate,
+} from './date';
 
 test('a Sunday belongs to the week of the preceding Monday', () => {
   expect(getWeekStart('2026-10-11')).toBe('2026-10-05');
@@ -18,6 +26,14 @@ test('February ends on the 29th in a leap year', () => {
 
 test("an instant's date is the one in the given timezone", () => {
   expect(getDateOf('2026-10-15T22:30:00Z', 'Europe/Berlin')).toBe('2026-10-16');
+});
+
+test.each([
+  ['Europe/Berlin', '00:30'],
+  ['America/St_Johns', '20:00'],
+  ['UTC', '22:30'],
+])("an instant's time of day in %s is %s", (timeZone, expected) => {
+  expect(getTimeOfDayOf('2026-10-15T22:30:59.123456Z', timeZone)).toBe(expected);
 });
 
 test.each([

@@ -40,13 +40,20 @@ export function getMonthEnd(date: string) {
 
 export type Instant = string | number | Date;
 
+/** Returns the offset of `timeZone` at `instant` as ±HH:mm. */
+export function getUtcOffset(instant: Instant, timeZone: string) {
+  return formatInTimeZone(instant, timeZone, 'xxx');
+}
+
 export function getDateOf(instant: Instant, timeZone: string) {
   return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
 }
 
 /** Returns the wall-clock time as HH:mm. */
 export function getTimeOfDayOf(instant: Instant, timeZone: string) {
-  return formatInTimeZone(instant, timeZone, 'HH:mm');
+  // formatInTimeZone's own HH:mm is an hour late when that time falls in a DST gap of the phone's timezone.
+  const offsetMs = -Date.parse(`1970-01-01T00:00:00${getUtcOffset(instant, timeZone)}`);
+  return new Date(new Date(instant).getTime() + offsetMs).toISOString().slice(11, 16);
 }
 
 /** Returns the minutes from `start` to `end`, to the nearest minute. */

@@ -1,6 +1,4 @@
-import { formatInTimeZone } from 'date-fns-tz';
-
-import { addDays, getDateOf, getTimeOfDayOf } from './date';
+import { addDays, getDateOf, getTimeOfDayOf, getUtcOffset } from './date';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
@@ -20,10 +18,6 @@ export interface EntryTimes {
 export interface EntryInstants {
   clockInAt?: string;
   clockOutAt?: string;
-}
-
-function getUtcOffset(instant: number, timeZone: string) {
-  return formatInTimeZone(instant, timeZone, 'xxx');
 }
 
 function truncateToMinute(instant: string) {

@@ -22,7 +22,7 @@ export async function launchApp(fakeApi: FakeApi, overrides: Partial<Services> =
 /** Starts the app signed in as the fake API's user, and waits for the tabs. */
 export async function renderApp(fakeApi: FakeApi, overrides: Partial<Services> = {}) {
   setApiUrl(fakeApi.url);
-  await restoreSession(createStandIns(fakeApi.url).secureStorage);
+  await restoreSession(overrides.secureStorage ?? createStandIns(fakeApi.url).secureStorage);
   await saveTokens(await api.post('/auth/login', { body: { email: '', password: '' } }));
   const services = await launchApp(fakeApi, overrides);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));

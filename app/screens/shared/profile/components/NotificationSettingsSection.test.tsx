@@ -1,7 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { startFakeApi } from '../../../../../dev/testing/fakeApi';
 import { navigateTo, renderApp } from '../../../../../dev/testing/renderApp';
+
+/** The prop in which the platform's native switch receives its value. */
+const VALUE_PROP = Platform.OS === 'android' ? 'on' : 'value';
 
 const getEmailSwitch = () => screen.getByRole('switch', { name: 'E-mail updates' });
 
@@ -24,5 +28,5 @@ test('restores a toggle and says why when saving fails', async () => {
   fireEvent(getEmailSwitch(), 'valueChange', false);
 
   await screen.findByText('Something went wrong on our side.');
-  await waitFor(() => expect(getEmailSwitch()).toHaveProp('value', true));
+  await waitFor(() => expect(getEmailSwitch()).toHaveProp(VALUE_PROP, true));
 });
