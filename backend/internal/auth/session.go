@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -29,13 +30,27 @@ func (s *Service) SignIn(ctx context.Context, request api.SignInRequest, clientI
 	if err != nil {
 		return api.Tokens{}, err
 	}
-	claims := tokenClaims{UserID: user.ID}
-	err = s.DB.QueryRow(ctx, `INSERT INTO sessions (user_id, expires_at) VALUES ($1, $2) RETURNING id, generation`,
-		user.ID, s.Now().Add(sessionLifetime)).Scan(&claims.SessionID, &claims.Generation)
+	claims, err := s.createSession(ctx, user, sessionLifetime)
 	if err != nil {
-		return api.Tokens{}, fmt.Errorf("create session: %w", err)
+		return api.Tokens{}, err
 	}
 	return s.issueTokens(claims)
+}
+
+// createSession returns errInvalidCredentials if the password has changed since user was read.
+// The row lock makes it wait for a running change, which would not revoke this session.
+func (s *Service) createSession(ctx context.Context, user account, lifetime time.Duration) (tokenClaims, error) {
+	claims := tokenClaims{UserID: user.ID}
+	err := s.DB.QueryRow(ctx, `
+		INSERT INTO sessions (user_id, expires_at) SELECT id, $3 FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE
+		RETURNING id, generation`, user.ID, user.PasswordHash, s.Now().Add(lifetime)).Scan(&claims.SessionID, &claims.Generation)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return tokenClaims{}, errInvalidCredentials
+	}
+	if err != nil {
+		return tokenClaims{}, fmt.Errorf("create session: %w", err)
+	}
+	return claims, nil
 }
 
 // verifyCredentials returns errInactive only after a correct password.

@@ -151,3 +151,23 @@ func TestSignIn_ConcurrentFailures_StayWithinLimit(t *testing.T) {
 
 	assert.EqualValues(t, failureLimitPerPair, checkedCount.Load())
 }
+
+func TestSignIn_PasswordChangesDuringVerification_IsRefused(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	passwordChange, err := fixture.DB.Begin(t.Context())
+	require.NoError(t, err)
+	defer func() { _ = passwordChange.Rollback(t.Context()) }()
+	_, err = passwordChange.Exec(t.Context(), `UPDATE users SET password_hash = 'changed' WHERE id = $1`, fixture.Staff.ID)
+	require.NoError(t, err)
+
+	responses := make(chan testkit.Response, 1)
+	go func() { responses <- postSignIn(fixture, fixture.Staff.Email, testkit.Password) }()
+	require.Eventually(t, func() bool {
+		return testkit.QueryValue[bool](fixture.Server,
+			`SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')`)
+	}, testkit.WaitTimeout, 10*time.Millisecond)
+	require.NoError(t, passwordChange.Commit(t.Context()))
+
+	(<-responses).RequireError(http.StatusUnauthorized, "invalid_credentials")
+}

@@ -2,7 +2,6 @@ package auth
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"tapshift/backend/api"
@@ -26,11 +25,9 @@ func (s *Service) StartWebSession(ctx context.Context, request api.SignInRequest
 	if user.Role == api.RoleStaff {
 		return "", errStaffUseApp
 	}
-	claims := tokenClaims{UserID: user.ID}
-	err = s.DB.QueryRow(ctx, `INSERT INTO sessions (user_id, expires_at) VALUES ($1, $2) RETURNING id`,
-		user.ID, s.Now().Add(WebSessionLifetime)).Scan(&claims.SessionID)
+	claims, err := s.createSession(ctx, user, WebSessionLifetime)
 	if err != nil {
-		return "", fmt.Errorf("create web session: %w", err)
+		return "", err
 	}
 	return s.signToken(claims, webAudience, WebSessionLifetime)
 }
