@@ -86,7 +86,8 @@ export function createFormatter(settings: FormatSettings) {
     formatTimeOfDay: (timeOfDay: string) => formatInZone(`2000-01-01T${timeOfDay}:00Z`, 'time', 'UTC'),
     formatDateTime: (instant: Instant) =>
       `${formatInZone(instant, 'short', timeZone)}, ${formatTime(instant)}`,
-    formatMoney: (cents: number) => moneyFormat.format(cents / 100),
+    /** Uses a minus sign, which is as wide as a digit, in place of Intl's hyphen. */
+    formatMoney: (cents: number) => moneyFormat.format(cents / 100).replace('-', '−'),
     formatNumber: (value: number) => numberFormat.format(value),
     /** Formats 0.27 as 27%. */
     formatPercent: (ratio: number) => percentFormat.format(ratio),
