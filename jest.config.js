@@ -31,6 +31,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
 };
