@@ -51,17 +51,21 @@ func requirePrecedingItemsReviewed(ctx context.Context, querier postgres.Querier
 }
 
 // loadPrecedingItems orders by UserName. A request counts at its requested time and at its entry's current time.
+// It selects by venue, because neither table has an index on org_id.
 func loadPrecedingItems(ctx context.Context, querier postgres.Querier, exported scope) ([]precedingItem, error) {
 	items, err := postgres.QueryRows[precedingItem](ctx, querier, `
-		WITH unreviewed AS (
+		WITH own_venues AS (
+			SELECT id FROM venues WHERE org_id = $1
+		), unreviewed AS (
 			SELECT id, user_id, work_date, clock_in_at FROM time_entries
-			WHERE org_id = $1 AND status <> 'voided' AND (status = 'open' OR flags <> '{}')
+			WHERE venue_id = ANY(ARRAY(TABLE own_venues)) AND status <> 'voided' AND (status = 'open' OR flags <> '{}')
 			UNION ALL
-			SELECT id, user_id, work_date, clock_in_at FROM correction_requests WHERE org_id = $1 AND status = 'pending'
+			SELECT id, user_id, work_date, clock_in_at FROM correction_requests
+			WHERE venue_id = ANY(ARRAY(TABLE own_venues)) AND status = 'pending'
 			UNION ALL
 			SELECT request.id, entry.user_id, entry.work_date, entry.clock_in_at
 			FROM correction_requests request JOIN time_entries entry ON entry.id = request.entry_id
-			WHERE request.org_id = $1 AND request.status = 'pending'
+			WHERE request.venue_id = ANY(ARRAY(TABLE own_venues)) AND request.status = 'pending'
 		)
 		SELECT unreviewed.id, users.display_name AS user_name FROM unreviewed JOIN users ON users.id = user_id
 		WHERE EXISTS (
