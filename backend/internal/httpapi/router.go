@@ -9,7 +9,6 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
-	"github.com/klauspost/compress/gzhttp"
 
 	"tapshift/backend/internal/access"
 	"tapshift/backend/internal/auth"
@@ -29,8 +28,9 @@ func getActor(ctx context.Context) access.Actor {
 // shape before each. The generated server does neither. Authorization is left to the services.
 type operationRouter struct {
 	*http.ServeMux
-	spec *openapi3.T
-	auth *auth.Service
+	spec     *openapi3.T
+	auth     *auth.Service
+	compress func(http.Handler) http.HandlerFunc
 }
 
 // HandleFunc implements api.ServeMux.
@@ -39,8 +39,7 @@ func (o operationRouter) HandleFunc(pattern string, handle func(http.ResponseWri
 	pathItem := o.spec.Paths.Value(path)
 	route := &routers.Route{Spec: o.spec, Path: path, PathItem: pathItem, Method: method, Operation: pathItem.GetOperation(method)}
 	isPublic := route.Operation.Security != nil && len(*route.Operation.Security) == 0
-	// gzhttp leaves photos and responses under 1 KiB, which include every token, uncompressed.
-	handleCompressed := gzhttp.GzipHandler(http.HandlerFunc(handle))
+	handleCompressed := o.compress(http.HandlerFunc(handle))
 
 	o.ServeMux.HandleFunc(pattern, func(w http.ResponseWriter, r *http.Request) {
 		w.Header().Set("Cache-Control", "no-store")

@@ -5,6 +5,9 @@ import (
 	"context"
 	"net/http"
 
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
+
 	"tapshift/backend/api"
 	"tapshift/backend/internal/apperror"
 	"tapshift/backend/internal/services"
@@ -20,12 +23,17 @@ func RegisterRoutes(mux *http.ServeMux, allServices *services.Services) error {
 	if err != nil {
 		return err
 	}
+	// gzhttp leaves photos and responses under 1 KiB, which include every token, uncompressed.
+	compress, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed))
+	if err != nil {
+		return err
+	}
 	handler := api.NewStrictHandlerWithOptions(server{allServices}, nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeRequestError,
 		ResponseErrorHandlerFunc: WriteError,
 	})
 	api.HandlerWithOptions(handler, api.StdHTTPServerOptions{
-		BaseRouter:       operationRouter{ServeMux: mux, spec: spec, auth: allServices.Auth},
+		BaseRouter:       operationRouter{ServeMux: mux, spec: spec, auth: allServices.Auth, compress: compress},
 		ErrorHandlerFunc: writeRequestError,
 	})
 	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) { WriteError(w, r, apperror.ErrNotFound) })

@@ -11,6 +11,7 @@ import (
 	"maps"
 	"path"
 	"strconv"
+	"sync"
 
 	goi18n "github.com/nicksnyder/go-i18n/v2/i18n"
 	"golang.org/x/text/language"
@@ -28,6 +29,11 @@ var (
 	bundle  = mustLoadBundle()
 	matcher = newMatcher()
 )
+
+type plainTextKey struct{ locale, messageKey string }
+
+// plainTextCache holds messages without parameters, which a page or list renders once per row.
+var plainTextCache sync.Map
 
 // Params holds placeholder values. "Count" selects the plural form, and a calendar.Date is
 // formatted for the reader's language.
@@ -53,6 +59,11 @@ func NewLocalizer(preference string) Localizer {
 
 // Translate renders the message with the given key. params may be nil.
 func (l Localizer) Translate(key string, params Params) string {
+	if len(params) == 0 {
+		if text, isCached := plainTextCache.Load(plainTextKey{l.Locale, key}); isCached {
+			return text.(string)
+		}
+	}
 	templateData := maps.Clone(params)
 	for name, value := range params {
 		if date, isDate := value.(calendar.Date); isDate {
@@ -65,6 +76,9 @@ func (l Localizer) Translate(key string, params Params) string {
 	if err != nil && text == "" {
 		slog.Error("message is missing from the catalog", "key", key, "locale", l.Locale, "error", err)
 		return key
+	}
+	if len(params) == 0 {
+		plainTextCache.Store(plainTextKey{l.Locale, key}, text)
 	}
 	return text
 }

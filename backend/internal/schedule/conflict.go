@@ -15,7 +15,7 @@ func FindConflicts(shift api.Shift, commitments Commitments) []api.ShiftConflict
 		if other.ID == shift.ID || !shiftsOverlap(shift, other) {
 			continue
 		}
-		conflict := api.ShiftConflict{StartAt: &other.StartAt, EndAt: &other.EndAt}
+		conflict := api.ShiftConflict{StartAt: new(other.StartAt), EndAt: new(other.EndAt)}
 		switch {
 		case other.VenueID == shift.VenueID:
 			conflict.Type = api.ShiftConflictTypeOverlap
