@@ -47,6 +47,21 @@ test('a publish shows a banner that opens the schedule, without a pull', async (
   await expect(getBell(page)).toBeVisible();
 });
 
+test('an open sheet does not cover the screen that a banner opens', async ({ openApp, organization }) => {
+  await createDrafts(organization, [{}]);
+  const page = await openApp(organization.accounts.staff);
+  await reloadUntilLive(page);
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: 'Language' }).click();
+  const sheet = page.getByRole('dialog', { name: 'Language' });
+  await expect(sheet).toBeVisible();
+
+  await publishCurrentWeek(organization);
+  await page.getByRole('button', { name: /^Schedule published/ }).click();
+
+  await expect(sheet).toBeHidden();
+});
+
 test('a draft added elsewhere appears in the builder without a pull', async ({ openApp, organization }) => {
   const page = await openApp(organization.accounts.owner);
   await openBuilder(page);
