@@ -14,6 +14,8 @@ const WEB_ONLY_RULES = [
   'aria-hidden-focus',
 ];
 
+const TIMEOUT_PER_SCREEN_MS = 30_000;
+
 async function checkBothThemes(page: Page, screenName: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
@@ -30,9 +32,10 @@ test('the sign-in screen passes axe', async ({ openApp }) => {
 
 for (const accountName of screenAccounts) {
   test(`every ${accountName} screen passes axe`, async ({ openApp, demoOrganization }) => {
-    test.slow();
+    const screens = screensByAccount[accountName];
+    test.setTimeout(screens.length * TIMEOUT_PER_SCREEN_MS);
     const page = await openApp(demoOrganization.accounts[accountName]);
 
-    await visitScreens(page, screensByAccount[accountName], (name) => checkBothThemes(page, name));
+    await visitScreens(page, screens, (name) => checkBothThemes(page, name));
   });
 }

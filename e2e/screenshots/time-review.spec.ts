@@ -59,3 +59,14 @@ test('review', async ({ openApp, demoOrganization }) => {
   await clickButton(page, 'Void this entry');
   await captureScreen(page, 'time-entry-void');
 });
+
+test('own correction request', async ({ openApp, organization }) => {
+  await arrangeReview(organization);
+  const page = await openApp(organization.accounts.newStaff);
+  await clickButton(page, 'This week');
+  await clickButton(page, 'My corrections');
+  await captureScreen(page, 'my-corrections-pending');
+
+  await clickButton(page, 'Pending');
+  await captureScreen(page, 'own-correction');
+});

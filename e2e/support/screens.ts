@@ -11,7 +11,7 @@ export interface AppScreen {
   name: string;
   /** The taps that lead to the screen from Home. */
   taps: Tap[];
-  /** The start of the API path that loads the screen. Omitted for a screen without loading and error states. */
+  /** The API path that loads the screen. Omitted for a screen without loading and error states. */
   apiPath?: string;
   /** True if `taps` also work in an organization without demo data, where they show the empty state. */
   hasEmptyState?: boolean;
@@ -22,6 +22,7 @@ const previous: Tap = ['button', 'common.previous'];
 const requests: Tap = ['tab', 'common.tab.requests'];
 const report: Tap = ['tab', 'common.tab.report'];
 const profile: Tap = ['tab', 'common.tab.profile'];
+const notifications: Tap = ['button', 'notifications.title'];
 const myHours: Tap = ['button', 'clock.home.thisWeek'];
 const myCorrections: Tap[] = [myHours, ['button', 'timeReview.own.title']];
 const availability: Tap[] = [requests, ['button', 'availability.title']];
@@ -51,8 +52,9 @@ export const screensByAccount: Record<'staff' | 'owner', AppScreen[]> = {
     describeList('requests-shifts', '/me/shift-transfers', [requests, ['tab', 'shiftTransfers.section']]),
     describeList('availability', '/me/availability', availability),
     describeList('own-reports', '/me/reports', [report, ['tab', 'reports.myReports']]),
-    describeList('notifications', '/notifications', [['button', 'notifications.title']]),
-    { name: 'shift', apiPath: '/shifts/', taps: [['button', /Barista|Bartender/]] },
+    describeList('notifications', '/notifications', [notifications]),
+    { name: 'own-report', apiPath: '/reports/{id}', taps: [notifications, ['button', /Grinder/]] },
+    { name: 'shift', apiPath: '/shifts/{id}', taps: [['button', /Barista|Bartender/]] },
     { name: 'clock-explanation', taps: [['button', 'clock.clockIn']] },
     { name: 'correction-form', taps: [...myCorrections, ['button', 'timeReview.request.missingEntry']] },
     { name: 'day-off-form', taps: [requests, ['button', 'daysOff.form.title']] },
@@ -76,13 +78,13 @@ export const screensByAccount: Record<'staff' | 'owner', AppScreen[]> = {
     ]),
     describeList('time-review', '/time-entries/flagged', timeReview),
     describeList('time-review-requests', '/correction-requests', correctionRequests),
-    { name: 'employee-hours', apiPath: '/hours/', taps: [...hours, ['button', /Ben Keller/]] },
-    { name: 'report', apiPath: '/reports/', taps: [inbox, ['button', /Ice machine/]] },
-    { name: 'day-off', apiPath: '/day-offs/', taps: [...requestsInbox, ['button', /Ana Ruiz/]] },
-    { name: 'time-entry', apiPath: '/time-entries/', taps: timeEntry },
+    { name: 'employee-hours', apiPath: '/hours/{id}', taps: [...hours, ['button', /Ben Keller/]] },
+    { name: 'report', taps: [inbox, ['button', /Ice machine/]] },
+    { name: 'day-off', apiPath: '/day-offs/{id}', taps: [...requestsInbox, ['button', /Ana Ruiz/]] },
+    { name: 'time-entry', apiPath: '/time-entries/{id}', taps: timeEntry },
     {
       name: 'correction',
-      apiPath: '/correction-requests/',
+      apiPath: '/correction-requests/{id}',
       taps: [...correctionRequests, ['button', /Eva/]],
     },
     { name: 'builder-form', taps: [schedule, ['button', 'common.template.custom']] },
@@ -96,7 +98,7 @@ export const screensByAccount: Record<'staff' | 'owner', AppScreen[]> = {
     // Last, because the app keeps the selected venue across a restart.
     {
       name: 'shift-transfer',
-      apiPath: '/shift-transfers/',
+      apiPath: '/shift-transfers/{id}',
       taps: [...requestsInbox, ['button', 'common.venue'], ['radio', /Corner Café/], ['button', /Katarzyna/]],
     },
   ],

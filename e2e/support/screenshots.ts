@@ -6,6 +6,8 @@ import { waitForData } from './screens';
 
 export const SMALL_PHONE = { viewport: { width: 360, height: 640 } };
 
+const UUID_PATTERN = /[0-9a-f-]{36}/;
+
 /** Lets sheets and navigation settle. Screenshots assert nothing about time. */
 const SETTLE_DELAY_MS = 400;
 
@@ -25,7 +27,7 @@ export async function captureScreen(page: Page, name: string) {
 
 /**
  * Captures a screen while loading, after an error, with its data and offline. `openScreen` must trigger
- * the first request to a path that starts with `apiPath`. The page ends online, showing the data.
+ * the first request to `apiPath`, in which {id} matches any UUID. The page ends online, showing the data.
  */
 export async function captureStates(
   page: Page,
@@ -33,7 +35,8 @@ export async function captureStates(
   apiPath: string,
   openScreen: () => Promise<unknown>,
 ) {
-  const matchesRequest = (url: URL) => url.href.startsWith(API_URL + apiPath);
+  const matchesRequest = (url: URL) =>
+    url.origin === API_URL && url.pathname.replace(UUID_PATTERN, '{id}') === apiPath;
   const failure = { code: 'internal', message: 'Something went wrong on our side. Please try again.' };
   let releaseRequests = () => {};
   const released = new Promise<void>((resolve) => (releaseRequests = resolve));
