@@ -20,4 +20,5 @@ CREATE TABLE day_off_requests (
 );
 CREATE INDEX day_off_requests_user_index ON day_off_requests (user_id, to_date);
 CREATE INDEX day_off_requests_organization_index ON day_off_requests (org_id, created_at, id);
+CREATE INDEX day_off_requests_date_index ON day_off_requests (org_id, to_date);
 CREATE INDEX day_off_requests_pending_index ON day_off_requests (org_id, created_at, id) WHERE status = 'pending';

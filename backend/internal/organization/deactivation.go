@@ -43,7 +43,9 @@ func (s *Service) GetOpenWork(ctx context.Context, actor access.Actor, userID uu
 	shifts, err := postgres.QueryRows[FutureShift](ctx, s.DB, `
 		SELECT venues.name AS venue_name, start_at, end_at, status = 'draft' AS is_draft
 		FROM shifts JOIN venues ON venues.id = venue_id
-		WHERE user_id = $1 AND venue_id = ANY($2) AND end_at > $3 AND status <> 'cancelled' ORDER BY start_at`,
+		WHERE user_id = $1 AND venue_id = ANY($2) AND end_at > $3 AND status <> 'cancelled'
+			AND date >= $3::date - 2 -- Implied by end_at in any timezone; it bounds the index scan.
+		ORDER BY start_at`,
 		userID, actor.VenueIDs, s.Now())
 	if err != nil {
 		return OpenWork{}, fmt.Errorf("list future shifts: %w", err)
