@@ -18,7 +18,10 @@ interface Props {
   onSelect: (date: string) => void;
 }
 
-/** A month of Monday weeks. It works on the organization's dates, never on the phone's clock or timezone. */
+/**
+ * A month of Monday weeks. It works on the organization's dates, never on the phone's clock or timezone.
+ * react-native-calendars would add 0.6 MB and take the bundle past its 7 MB limit.
+ */
 export function Calendar({ from, to = from, minDate, maxDate, markedDates, onSelect }: Props) {
   const today = useToday();
   const { formatDate } = useFormatter();
