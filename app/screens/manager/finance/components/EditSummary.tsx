@@ -34,11 +34,17 @@ export function EditSummary({ editor: { day, hasConflict }, edit }: Props) {
   }
   return (
     <>
-      <Banner tone="warning" message={t('finance.conflict.message', { name: day.updatedByName ?? '' })} />
       <DayVersion title={t('finance.conflict.savedVersion')} figures={day} />
       <DayVersion title={t('finance.conflict.editedVersion')} figures={editedFigures} />
     </>
   );
+}
+
+/** Render it next to the save button, so that it is visible before a second tap overwrites the other change. */
+export function ConflictBanner({ editor: { day, hasConflict } }: { editor: DayEditor }) {
+  const t = useTranslation();
+  if (!hasConflict) return null;
+  return <Banner tone="warning" message={t('finance.conflict.message', { name: day.updatedByName ?? '' })} />;
 }
 
 function DayVersion({ title, figures }: { title: string; figures: DayFigures }) {

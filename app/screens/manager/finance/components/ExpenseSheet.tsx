@@ -21,7 +21,7 @@ import { getCategoryLabel, PRESET_CATEGORIES } from '../expenseCategories';
 import { createExpenseEdit, type Expense, type FinanceDay } from '../financeDay';
 import { useAmountRule } from '../useAmountRule';
 import { useDayEditor } from '../useDayEditor';
-import { EditSummary } from './EditSummary';
+import { ConflictBanner, EditSummary } from './EditSummary';
 
 interface Props {
   day: FinanceDay;
@@ -71,6 +71,7 @@ export function ExpenseSheet({ day, expense, isOpen, onClose }: Props) {
         onClose={onClose}
         footer={
           <>
+            <ConflictBanner editor={editor} />
             <Banner message={errorMessage} />
             <Button
               label={t(editor.hasConflict ? 'finance.conflict.save' : 'common.save')}

@@ -13,7 +13,7 @@ import { formatAmountInput } from '../../../../utils/money';
 import { createRevenueEdit, type FinanceDay } from '../financeDay';
 import { useAmountRule } from '../useAmountRule';
 import { useDayEditor } from '../useDayEditor';
-import { EditSummary } from './EditSummary';
+import { ConflictBanner, EditSummary } from './EditSummary';
 
 interface Props {
   day: FinanceDay;
@@ -48,6 +48,7 @@ export function RevenueSheet({ day, isOpen, onClose }: Props) {
         onSubmitEditing={submit}
       />
       <EditSummary editor={editor} edit={pendingEdit} />
+      <ConflictBanner editor={editor} />
       <Banner message={errorMessage} />
       <Button
         label={t(editor.hasConflict ? 'finance.conflict.save' : 'common.save')}
