@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProfile } from '../dev/fake-api/account';
+import { updatePreferences, usePreferences } from './store/preferences';
 import { endSession } from './store/session';
 import { startFakeApi } from '../dev/testing/fakeApi';
 import { launchApp, renderApp } from '../dev/testing/renderApp';
@@ -31,6 +32,20 @@ test('renders Home from the cache before any request returns', async () => {
   await launchApp(fakeApi);
 
   expect(await screen.findByText(/^Good \w+, Ana$/)).toBeOnTheScreen();
+});
+
+test('keeps the chosen language when the cached profile predates it', async () => {
+  const fakeApi = await startFakeApi({ locale: 'en' });
+  await renderApp(fakeApi);
+  await waitForCachedProfile();
+  screen.unmount();
+  await updatePreferences({ locale: 'de', isLocaleUnsaved: false });
+  fakeApi.isResponding = false;
+
+  await launchApp(fakeApi);
+
+  expect(await screen.findByLabelText('Dienstplan')).toBeOnTheScreen();
+  expect(usePreferences.getState().locale).toBe('de');
 });
 
 test('removes the cached data at sign-out', async () => {

@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { invalidateTopics } from '../api/queryClient';
 import { useProfile } from '../context/ProfileContext';
 import { getDeviceLocale } from '../i18n/useTranslation';
 import { useConnectivity } from '../store/connectivity';
 import { updatePreferences, usePreferences } from '../store/preferences';
-import { useUpdateProfile } from './useProfileQuery';
+import { useProfileQuery, useUpdateProfile } from './useProfileQuery';
 
 /**
  * Keeps the app's language and the user record in step. A change made on this phone wins until it is
@@ -15,15 +15,19 @@ import { useUpdateProfile } from './useProfileQuery';
 export function useLocaleSync() {
   const queryClient = useQueryClient();
   const savedLocale = useProfile().locale;
+  const [mountedAt] = useState(Date.now);
+  const isProfileFresh = useProfileQuery().dataUpdatedAt > mountedAt;
   const locale = usePreferences((preferences) => preferences.locale);
   const isLocaleUnsaved = usePreferences((preferences) => preferences.isLocaleUnsaved);
   const isOnline = useConnectivity((connectivity) => connectivity.isOnline);
   const { mutate: updateProfile } = useUpdateProfile();
 
   useEffect(() => {
-    if (usePreferences.getState().isLocaleUnsaved) return;
+    const preferences = usePreferences.getState();
+    // A profile restored from the cache can predate the last language change.
+    if (preferences.isLocaleUnsaved || (preferences.locale && !isProfileFresh)) return;
     void updatePreferences({ locale: savedLocale ?? getDeviceLocale(), isLocaleUnsaved: !savedLocale });
-  }, [savedLocale]);
+  }, [isProfileFresh, savedLocale]);
 
   useEffect(() => {
     if (!isLocaleUnsaved || !locale || !isOnline) return;
