@@ -41,6 +41,18 @@ test('sends again on reconnect', async () => {
   expect(postRequest).toHaveBeenCalledTimes(2);
 });
 
+test('retries within two seconds if the attempt at a reconnect fails after a long outage', async () => {
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+  setOnline(false);
+  setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+  postRequest.mockResolvedValue({});
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(queue.store.getState().events).toEqual([]);
+});
+
 test('sends again on foreground', async () => {
   jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
   await jest.advanceTimersByTimeAsync(0);

@@ -24,16 +24,22 @@ export function startClockSender(queue: ClockQueue, onEventSettled: () => void) 
     }
   }
 
+  /** The flush can join an attempt that began offline and will fail; the next retry must then come soon. */
+  function restartBackoff() {
+    failureCount = 0;
+    void flushQueue();
+  }
+
   const unsubscribeFromQueue = queue.store.subscribe((state, previous) => {
     const addedCount = selectPendingEvents(state).length - selectPendingEvents(previous).length;
     if (addedCount > 0) void flushQueue();
     if (addedCount < 0) onEventSettled();
   });
   const unsubscribeFromConnectivity = useConnectivity.subscribe((state, previous) => {
-    if (state.isOnline && !previous.isOnline) void flushQueue();
+    if (state.isOnline && !previous.isOnline) restartBackoff();
   });
   const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void flushQueue();
+    if (state === 'active') restartBackoff();
   });
   void flushQueue();
 
