@@ -24,7 +24,7 @@ async function renderNativeApp() {
   return fakeApi;
 }
 
-describe('check 6: clock-in with the location permission denied', () => {
+describe('clock-in with the location permission denied', () => {
   beforeEach(async () => {
     denyLocationPermission();
     await renderNativeApp();
@@ -48,7 +48,7 @@ describe('check 6: clock-in with the location permission denied', () => {
   });
 });
 
-describe('check 7: clock-in at the venue in airplane mode', () => {
+describe('clock-in at the venue in airplane mode', () => {
   const { latitude, longitude } = harborBar;
   let fakeApi: FakeApi;
 
@@ -68,14 +68,14 @@ describe('check 7: clock-in at the venue in airplane mode', () => {
   test('sends the entry with its fix after reconnecting', async () => {
     await setConnected(fakeApi, true);
 
-    await waitFor(() => expect(screen.queryByText('Waiting to sync')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Waiting to sync')).not.toBeOnTheScreen());
     expect(fakeApi.listRequests('post', '/time-entries')).toMatchObject([
       { body: { venueId: harborBar.id, fix: { latitude, longitude, accuracyM: 20 } } },
     ]);
   });
 });
 
-describe('check 10: a damage report with two photos', () => {
+describe('a damage report with two photos', () => {
   test('is uploaded with both files and listed as open', async () => {
     const fakeApi = await renderNativeApp();
     await navigateTo('Tabs', { screen: 'Report' });
@@ -94,7 +94,7 @@ describe('check 10: a damage report with two photos', () => {
   });
 });
 
-describe('check 12: switching the language', () => {
+describe('switching the language', () => {
   let fakeApi: FakeApi;
 
   beforeEach(async () => {

@@ -35,5 +35,5 @@ test('shows no toast when alerts are disabled', async () => {
 
   act(() => pushGateway.emitNotification());
 
-  expect(screen.queryByText('Schedule published')).toBeNull();
+  expect(screen.queryByText('Schedule published')).not.toBeOnTheScreen();
 });

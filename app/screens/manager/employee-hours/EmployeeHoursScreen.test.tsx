@@ -51,5 +51,5 @@ test('marks a voided entry and hides its flags', async () => {
 test('does not offer managers to add an entry for themselves', async () => {
   await openEmployeeHours({ userId: 'manager-1' });
 
-  expect(screen.queryByRole('button', { name: 'Add time entry' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Add time entry' })).not.toBeOnTheScreen();
 });

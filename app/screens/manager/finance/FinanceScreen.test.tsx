@@ -139,7 +139,7 @@ test('after a conflict, applies the change to the newer version', async () => {
 test('offers a manager no comparison of venues', async () => {
   await openFinance();
 
-  expect(screen.queryByText('Compare venues')).toBeNull();
+  expect(screen.queryByText('Compare venues')).not.toBeOnTheScreen();
 });
 
 test('shows an owner each venue with its missing days', async () => {

@@ -72,7 +72,7 @@ test('opens the pending correction requests from their row', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: /1 correction request/ }));
 
-  expect(await screen.findByText('I helped with the delivery')).toBeOnTheScreen();
+  expect(await screen.findByText('“I helped with the delivery”')).toBeOnTheScreen();
 });
 
 test('lets a manager who lost their last venue clock out', async () => {

@@ -48,7 +48,7 @@ test('shows an empty state without an export for a period without hours', async 
   await openHours(await startHoursApi({}, buildHoursReport({ rows: [] })));
 
   expect(await screen.findByText('No hours in this period')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Export' })).not.toBeOnTheScreen();
 });
 
 test('requests the current month when Month is chosen', async () => {
@@ -158,7 +158,7 @@ test('offers a manager neither lock nor reopen', async () => {
   await openHours(await startHoursApi({ organization: lockedOrganization }));
 
   await screen.findByText('Add time entry');
-  expect(screen.queryByText(/Lock payroll|Reopen payroll/)).toBeNull();
+  expect(screen.queryByText(/Lock payroll|Reopen payroll/)).not.toBeOnTheScreen();
 });
 
 test('lists the items for which a lock is refused', async () => {

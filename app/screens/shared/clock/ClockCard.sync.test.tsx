@@ -97,7 +97,7 @@ describe('a refused time', () => {
     await pressButton('Discard');
     await pressButton('Discard time');
 
-    await waitFor(() => expect(screen.queryByText(UNSENT_TIME)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(UNSENT_TIME)).not.toBeOnTheScreen());
   });
 });
 

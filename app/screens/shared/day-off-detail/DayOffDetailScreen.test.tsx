@@ -34,13 +34,13 @@ test('cancels a pending request after a confirmation', async () => {
 test('has no cancel button for an approved request', async () => {
   await openDayOff('staff', { status: 'approved' });
 
-  expect(screen.queryByRole('button', { name: 'Cancel request' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Cancel request' })).not.toBeOnTheScreen();
 });
 
 test('has no approve button for a manager’s own request', async () => {
   await openDayOff('manager', {});
 
-  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Approve' })).not.toBeOnTheScreen();
 });
 
 test('lets a manager revoke approved days off', async () => {

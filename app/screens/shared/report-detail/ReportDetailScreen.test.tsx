@@ -40,7 +40,7 @@ test('staff read the note and have no status buttons', async () => {
   await navigateTo('ReportDetail', { reportId: 'report-1' });
 
   expect(await screen.findByText('“Ordered.”')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Resolve' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Resolve' })).not.toBeOnTheScreen();
 });
 
 test('a report from the inbox opens offline', async () => {

@@ -20,7 +20,7 @@ test('offers the employee a request and no manager action', async () => {
   await openEntry(buildEntryDetail({ flags: ['offSite'] }));
 
   expect(screen.getByRole('button', { name: 'Request a correction' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Accept|Void/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Accept|Void/ })).not.toBeOnTheScreen();
 });
 
 test('shows the earlier times and the reason of a correction', async () => {
@@ -60,7 +60,7 @@ test('does not offer to accept an open entry with a missed clock-out', async () 
 
   await openEntry(buildEntryDetail(entry, { canChange: true }), manager);
 
-  expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
 });
 
 test('requires a reason to void an entry', async () => {

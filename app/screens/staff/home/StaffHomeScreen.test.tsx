@@ -59,7 +59,7 @@ test('lists the next three shifts', async () => {
   await renderHome([1, 2, 3, 4].map((dayCount) => buildShift(dayCount * 24 + 2, `Position ${dayCount}`)));
 
   await screen.findByText('Position 3 · Harbor Bar');
-  expect(screen.queryByText('Position 4 · Harbor Bar')).toBeNull();
+  expect(screen.queryByText('Position 4 · Harbor Bar')).not.toBeOnTheScreen();
 });
 
 test('still offers Clock in when the shifts cannot be loaded', async () => {

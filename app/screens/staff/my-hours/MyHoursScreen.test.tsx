@@ -26,7 +26,7 @@ test('shows the totals and entries without money', async () => {
 
   for (const text of ['45:00', '40:00', '5:00', '18:04 – 02:19'])
     expect(await screen.findByText(text)).toBeOnTheScreen();
-  expect(screen.queryByText(/€|Cost/)).toBeNull();
+  expect(screen.queryByText(/€|Cost/)).not.toBeOnTheScreen();
 });
 
 test('requests a correction for the chosen entry', async () => {

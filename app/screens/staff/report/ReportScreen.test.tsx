@@ -63,7 +63,7 @@ test('offers no fifth photo', async () => {
 
   await addPhotos(4);
 
-  expect(screen.queryByRole('button', { name: 'Gallery' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Gallery' })).not.toBeOnTheScreen();
 });
 
 test('keeps the input during a look at the list', async () => {

@@ -19,7 +19,7 @@ test('says that a shift was cancelled and has no cover action', async () => {
   await navigateTo('ShiftDetail', { shiftId: shift.id });
 
   expect(await screen.findByText(/This shift was cancelled/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Find cover' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Find cover' })).not.toBeOnTheScreen();
 });
 
 test('explains a shift that was given to someone else', async () => {
