@@ -3,6 +3,7 @@ package jobs
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -24,6 +25,7 @@ const (
 
 // Queue inserts and runs jobs. Register every handler before calling Run.
 type Queue struct {
+	db      *postgres.DB
 	client  *river.Client[pgx.Tx]
 	workers *river.Workers
 }
@@ -40,7 +42,7 @@ func NewQueue(db *postgres.DB, logger *slog.Logger) (*Queue, error) {
 	if err != nil {
 		return nil, fmt.Errorf("create job queue: %w", err)
 	}
-	return &Queue{client: client, workers: workers}, nil
+	return &Queue{db: db, client: client, workers: workers}, nil
 }
 
 // RegisterHandler runs handle for each job with arguments of type T. A job is retried with backoff
@@ -88,7 +90,7 @@ func (q *Queue) EnqueueMany(ctx context.Context, tx *postgres.Tx, argsList []riv
 // Run works jobs until ctx is cancelled, then waits up to stopTimeout for running jobs.
 func (q *Queue) Run(ctx context.Context) error {
 	for {
-		err := q.client.Start(context.WithoutCancel(ctx))
+		err := q.startClient(ctx)
 		if err == nil {
 			break
 		}
@@ -101,6 +103,27 @@ func (q *Queue) Run(ctx context.Context) error {
 		}
 	}
 	<-ctx.Done()
+	return q.stopClient(ctx)
+}
+
+// startClient fails if the database was lost at any time during the start. River can take a closed
+// connection for a shutdown, and then reports success but never fetches a job.
+func (q *Queue) startClient(ctx context.Context) error {
+	probeConn, err := pgx.ConnectConfig(ctx, q.db.Config().ConnConfig)
+	if err != nil {
+		return err
+	}
+	defer probeConn.Close(ctx)
+	if err := q.client.Start(context.WithoutCancel(ctx)); err != nil {
+		return err
+	}
+	if err := probeConn.Ping(ctx); err != nil {
+		return errors.Join(err, q.stopClient(ctx))
+	}
+	return nil
+}
+
+func (q *Queue) stopClient(ctx context.Context) error {
 	stopContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), stopTimeout)
 	defer cancel()
 	return q.client.Stop(stopContext)
