@@ -5,12 +5,14 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useId, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '../i18n/useTranslation';
+import { registerOpenSheet } from '../store/openSheets';
 import { SheetContent, type SheetContentProps } from './SheetContent';
+import { SheetLayer } from './SheetLayer';
 
 interface Props extends SheetContentProps {
   isOpen: boolean;
@@ -24,6 +26,7 @@ interface Props extends SheetContentProps {
 export function Sheet({ isOpen, onClose, ...contentProps }: Props) {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
+  const sheetId = useId();
   const isPresented = useRef(false);
   const isVisible = useIsFocused() && isOpen;
 
@@ -34,6 +37,8 @@ export function Sheet({ isOpen, onClose, ...contentProps }: Props) {
     if (isVisible) sheet.current?.present();
     else sheet.current?.dismiss();
   }, [isVisible]);
+
+  useEffect(() => (isVisible ? registerOpenSheet(sheetId) : undefined), [isVisible, sheetId]);
 
   useEffect(() => {
     if (!isVisible || Platform.OS !== 'android') return;
@@ -67,7 +72,9 @@ export function Sheet({ isOpen, onClose, ...contentProps }: Props) {
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <SheetContent {...contentProps} onClose={onClose} />
+      <SheetLayer sheetId={sheetId}>
+        <SheetContent {...contentProps} onClose={onClose} />
+      </SheetLayer>
     </BottomSheetModal>
   );
 }

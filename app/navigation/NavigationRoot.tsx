@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren } from 'react';
 
+import { SheetLayer } from '../components/SheetLayer';
 import { useTheme } from '../context/ThemeContext';
 
 /** Navigates from outside a screen, for example when a notification is tapped. */
@@ -23,7 +24,9 @@ export function NavigationRoot({ children }: PropsWithChildren) {
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <BottomSheetModalProvider>
+        <SheetLayer>{children}</SheetLayer>
+      </BottomSheetModalProvider>
     </NavigationContainer>
   );
 }

@@ -82,7 +82,8 @@ test('keeps the figures but offers no file when the connection is lost', async (
   await pressButton('Export');
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
-  expect(screen.getByText('Ben Keller')).toBeOnTheScreen();
+  await pressButton('Close');
+  expect(await screen.findByText('Ben Keller')).toBeOnTheScreen();
 });
 
 test('shares the PDF with the figures at the time of the tap', async () => {

@@ -109,10 +109,15 @@ describe('a missed clock-out', () => {
     return fakeApi;
   }
 
-  async function submitAnswer(timeOfDay: string) {
+  async function chooseClockOutTime(timeOfDay: string) {
     await pressButton('When did you leave?');
     await pressButton(/^Left at/);
     fireEvent.changeText(await screen.findByLabelText('HH:mm'), timeOfDay);
+    await pressButton('Done');
+  }
+
+  async function submitAnswer(timeOfDay: string) {
+    await chooseClockOutTime(timeOfDay);
     await pressButton('Send to manager');
   }
 
@@ -141,9 +146,7 @@ describe('a missed clock-out', () => {
   test('offers both occurrences of a time that a DST change repeats', async () => {
     await renderOverdueEntry('2024-10-26T18:00:00Z');
 
-    await pressButton('When did you leave?');
-    await pressButton(/^Left at/);
-    fireEvent.changeText(await screen.findByLabelText('HH:mm'), '02:30');
+    await chooseClockOutTime('02:30');
 
     expect(await screen.findByRole('radio', { name: /6:30 worked/ })).toBeChecked();
     expect(screen.getByRole('radio', { name: /7:30 worked/ })).not.toBeChecked();
