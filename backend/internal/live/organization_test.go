@@ -3,7 +3,6 @@ package live_test
 import (
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -16,11 +15,13 @@ func TestUpdatePerson_ConnectedPerson_ReceivesProfileEvent(t *testing.T) {
 	t.Parallel()
 	fixture := startHub(t, live.HubConfig{})
 	staff := fixture.connectUser(fixture.Staff)
-	details := organization.PersonDetails{
-		DisplayName: "Ana Staff", Email: fixture.Staff.Email, Role: api.RoleManager, VenueIDs: []uuid.UUID{fixture.VenueID},
-	}
+	owner := fixture.Owner.LoadActor()
+	person, err := fixture.Services.Organization.GetPerson(t.Context(), owner, fixture.Staff.ID)
+	require.NoError(t, err)
+	details := person.PersonDetails
+	details.Role = api.RoleManager
 
-	require.NoError(t, fixture.Services.Organization.UpdatePerson(t.Context(), fixture.Owner.LoadActor(), fixture.Staff.ID, details))
+	require.NoError(t, fixture.Services.Organization.UpdatePerson(t.Context(), owner, person.ID, person.PersonDetails, details))
 
 	assert.Equal(t, []api.LiveTopic{api.LiveTopicProfile}, staff.readMessage().Topics)
 }

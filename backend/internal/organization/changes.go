@@ -3,11 +3,13 @@ package organization
 import (
 	"context"
 	"fmt"
+	"reflect"
 
 	"github.com/google/uuid"
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/access"
+	"tapshift/backend/internal/apperror"
 	"tapshift/backend/internal/audit"
 	"tapshift/backend/internal/live"
 	"tapshift/backend/internal/postgres"
@@ -30,6 +32,16 @@ func (s *Service) buildAuditRecord(actor access.Actor, made change) audit.Record
 
 func (s *Service) auditChange(ctx context.Context, tx *postgres.Tx, actor access.Actor, made change) error {
 	return audit.WriteRecord(ctx, tx, s.buildAuditRecord(actor, made))
+}
+
+// requireUnchanged returns apperror.ErrStaleVersion, with current as its details, if the record no longer
+// equals the original that its editor loaded. Read current under a row lock. A repeated save, whose
+// input is already stored, passes.
+func requireUnchanged[T any](current, original, input T) error {
+	if reflect.DeepEqual(current, original) || reflect.DeepEqual(current, input) {
+		return nil
+	}
+	return apperror.ErrStaleVersion.WithDetails(current)
 }
 
 // announceRosterChange tells the venues' managers to refetch their schedules, which list the employees.

@@ -39,6 +39,13 @@ type PersonDetails struct {
 	PositionIDs []uuid.UUID `json:"positionIds"`
 }
 
+// GetEditableDetails returns the person's details without the venues outside the actor's scope.
+func GetEditableDetails(actor access.Actor, person Person) PersonDetails {
+	details := person.PersonDetails
+	details.VenueIDs = slices.DeleteFunc(slices.Clone(details.VenueIDs), func(venueID uuid.UUID) bool { return !actor.ManagesVenue(venueID) })
+	return normalizeDetails(details)
+}
+
 // normalizeDetails returns details in the form in which they are stored and compared.
 func normalizeDetails(details PersonDetails) PersonDetails {
 	details.DisplayName = normalizeName(details.DisplayName)

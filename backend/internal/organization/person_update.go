@@ -22,16 +22,17 @@ var (
 	errRoleNeedsRate   = apperror.New(apperror.Invalid, "role_needs_rate").WithField("role")
 )
 
-// UpdatePerson replaces a person's details. details.VenueIDs covers the actor's venues only: the
-// person stays at any others.
-func (s *Service) UpdatePerson(ctx context.Context, actor access.Actor, userID uuid.UUID, details PersonDetails) error {
+// UpdatePerson replaces a person's details if GetEditableDetails still returns original.
+// details.VenueIDs covers the actor's venues only: the person stays at any others.
+func (s *Service) UpdatePerson(ctx context.Context, actor access.Actor, userID uuid.UUID, original, details PersonDetails) error {
+	original, details = normalizeDetails(original), normalizeDetails(details)
 	err := s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) error {
 		person, err := lockPerson(ctx, tx, actor, userID)
 		if err != nil {
 			return err
 		}
 		before := normalizeDetails(person.PersonDetails)
-		after, err := resolveUpdate(ctx, tx, actor, person, normalizeDetails(details))
+		after, err := resolveUpdate(ctx, tx, actor, person, original, details)
 		if err != nil || reflect.DeepEqual(before, after) {
 			return err
 		}
@@ -49,10 +50,13 @@ func (s *Service) UpdatePerson(ctx context.Context, actor access.Actor, userID u
 }
 
 // resolveUpdate authorizes and validates details, and returns them with the venues outside the actor's scope added.
-func resolveUpdate(ctx context.Context, tx *postgres.Tx, actor access.Actor, person Person, details PersonDetails) (PersonDetails, error) {
+func resolveUpdate(ctx context.Context, tx *postgres.Tx, actor access.Actor, person Person, original, details PersonDetails) (PersonDetails, error) {
 	permissions := GetPersonPermissions(actor, person)
 	if !permissions.CanEdit {
 		return details, apperror.ErrForbidden
+	}
+	if err := requireUnchanged(GetEditableDetails(actor, person), original, details); err != nil {
+		return details, err
 	}
 	if details.Email != person.Email && !permissions.CanChangeEmail {
 		return details, errEmailNeedsOwner

@@ -18,10 +18,11 @@ import (
 
 // updatePerson saves the person's details at f.VenueID, after modify has changed them.
 func updatePerson(f *testkit.Fixture, actor *testkit.User, userID uuid.UUID, modify func(*organization.PersonDetails)) error {
-	details := getPerson(f, userID).PersonDetails
+	original := organization.GetEditableDetails(actor.LoadActor(), getPerson(f, userID))
+	details := original
 	details.VenueIDs = []uuid.UUID{f.VenueID}
 	modify(&details)
-	return f.Services.Organization.UpdatePerson(f.T.Context(), actor.LoadActor(), userID, details)
+	return f.Services.Organization.UpdatePerson(f.T.Context(), actor.LoadActor(), userID, original, details)
 }
 
 func issueInvitationToken(f *testkit.Fixture, userID uuid.UUID) string {

@@ -32,14 +32,17 @@ func (s *Service) CreatePosition(ctx context.Context, actor access.Actor, input 
 	})
 }
 
-// UpdatePosition renames a position, also on past shifts.
-func (s *Service) UpdatePosition(ctx context.Context, actor access.Actor, positionID uuid.UUID, input PositionInput) error {
+// UpdatePosition renames a position, also on past shifts, if it still equals original.
+func (s *Service) UpdatePosition(ctx context.Context, actor access.Actor, positionID uuid.UUID, original, input PositionInput) error {
 	input.Name = normalizeName(input.Name)
 	return s.changeReferenceData(ctx, actor, func(tx *postgres.Tx) (change, error) {
 		before, err := postgres.QueryRow[PositionInput](ctx, tx,
 			`SELECT name FROM positions WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE`, actor.OrgID, positionID)
 		if err != nil {
 			return change{}, fmt.Errorf("read position %s: %w", positionID, err)
+		}
+		if err := requireUnchanged(before, original, input); err != nil {
+			return change{}, err
 		}
 		if err := validation.ValidateStruct(input); err != nil {
 			return change{}, err

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"strings"
 
+	"tapshift/backend/api"
 	"tapshift/backend/internal/access"
 	"tapshift/backend/internal/apperror"
 	"tapshift/backend/internal/postgres"
@@ -20,9 +21,14 @@ type Settings struct {
 	Timezone string `json:"timezone" validate:"timezone"`
 }
 
-// UpdateSettings replaces the organization's settings. A new currency relabels every amount without
-// converting it, so it is refused while any payroll is locked.
-func (s *Service) UpdateSettings(ctx context.Context, actor access.Actor, settings Settings) error {
+// GetSettings returns the editable fields of organization.
+func GetSettings(organization api.Organization) Settings {
+	return Settings{Name: organization.Name, Currency: organization.Currency, Timezone: organization.Timezone}
+}
+
+// UpdateSettings replaces the organization's settings if they still equal original. A new currency
+// relabels every amount without converting it, so it is refused while any payroll is locked.
+func (s *Service) UpdateSettings(ctx context.Context, actor access.Actor, original, settings Settings) error {
 	settings = Settings{
 		Name:     normalizeName(settings.Name),
 		Currency: strings.ToUpper(strings.TrimSpace(settings.Currency)),
@@ -39,12 +45,15 @@ func (s *Service) UpdateSettings(ctx context.Context, actor access.Actor, settin
 		if err != nil {
 			return change{}, err
 		}
+		before := GetSettings(current)
+		if err := requireUnchanged(before, original, settings); err != nil {
+			return change{}, err
+		}
 		if settings.Currency != current.Currency && current.PayrollLockedThrough != nil {
 			return change{}, errCurrencyLocked
 		}
 		_, err = tx.Exec(ctx, `UPDATE organizations SET name = $2, currency = $3, timezone = $4 WHERE id = $1`,
 			actor.OrgID, settings.Name, settings.Currency, settings.Timezone)
-		before := Settings{Name: current.Name, Currency: current.Currency, Timezone: current.Timezone}
 		return change{entityType: "organization", entityID: actor.OrgID, action: "update", before: before, after: settings}, err
 	})
 }

@@ -1,10 +1,12 @@
 package organization_test
 
 import (
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/apperror"
@@ -12,6 +14,15 @@ import (
 	"tapshift/backend/internal/organization"
 	"tapshift/backend/internal/paging"
 	"tapshift/backend/internal/testkit"
+)
+
+// The records of a new testkit.Fixture.
+var (
+	fixtureSettings = organization.Settings{Name: "Harbor Group", Currency: "EUR", Timezone: testkit.Timezone}
+	fixtureVenue    = organization.VenueInput{
+		Name: "Harbor Bar", Latitude: testkit.VenueLatitude, Longitude: testkit.VenueLongitude, GeofenceRadiusM: 150, Active: true,
+	}
+	eveningTemplate = organization.ShiftTemplateInput{Start: calendar.NewTimeOfDay(18, 0), End: calendar.NewTimeOfDay(2, 0)}
 )
 
 func buildVenueInput(name string) organization.VenueInput {
@@ -28,12 +39,12 @@ func TestOwnerOperations_Manager_AreForbidden(t *testing.T) {
 	for operation, err := range map[string]error{
 		"CreateVenue":         createVenueErr,
 		"ListAuditLog":        listAuditLogErr,
-		"UpdateVenue":         service.UpdateVenue(ctx, manager, f.VenueID, buildVenueInput("Rooftop")),
+		"UpdateVenue":         service.UpdateVenue(ctx, manager, f.VenueID, fixtureVenue, buildVenueInput("Rooftop")),
 		"CreatePosition":      service.CreatePosition(ctx, manager, organization.PositionInput{Name: "Host"}),
-		"UpdatePosition":      service.UpdatePosition(ctx, manager, f.PositionID, organization.PositionInput{Name: "Host"}),
+		"UpdatePosition":      service.UpdatePosition(ctx, manager, f.PositionID, organization.PositionInput{}, organization.PositionInput{Name: "Host"}),
 		"DeletePosition":      service.DeletePosition(ctx, manager, f.PositionID),
-		"UpdateShiftTemplate": service.UpdateShiftTemplate(ctx, manager, f.GetTemplateID(api.ShiftTemplateNameNight), organization.ShiftTemplateInput{}),
-		"UpdateSettings":      service.UpdateSettings(ctx, manager, organization.Settings{}),
+		"UpdateShiftTemplate": service.UpdateShiftTemplate(ctx, manager, f.GetTemplateID(api.ShiftTemplateNameNight), eveningTemplate, eveningTemplate),
+		"UpdateSettings":      service.UpdateSettings(ctx, manager, fixtureSettings, fixtureSettings),
 		"SetOvertimeRule":     service.SetOvertimeRule(ctx, manager, organization.OvertimeRuleInput{}),
 		"DeleteOvertimeRule":  service.DeleteOvertimeRule(ctx, manager, testkit.ParseDate("2026-10-19")),
 	} {
@@ -54,9 +65,30 @@ func TestUpdateVenue_OtherOrganization_IsNotFound(t *testing.T) {
 	t.Parallel()
 	f := testkit.NewServer(t).CreateFixture()
 
-	err := f.Services.Organization.UpdateVenue(t.Context(), f.CreateFixture().Owner.LoadActor(), f.VenueID, buildVenueInput("Rooftop"))
+	err := f.Services.Organization.UpdateVenue(t.Context(), f.CreateFixture().Owner.LoadActor(), f.VenueID, fixtureVenue, buildVenueInput("Rooftop"))
 
 	assert.ErrorIs(t, err, apperror.ErrNotFound)
+}
+
+func TestUpdateVenue_ConcurrentSavesOfOneOriginal_AcceptsOne(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+	owner, names := f.Owner.LoadActor(), []string{"Rooftop", "Cellar", "Garden", "Terrace"}
+	var savedCount atomic.Int32
+
+	var group errgroup.Group
+	for _, name := range names {
+		group.Go(func() error {
+			err := f.Services.Organization.UpdateVenue(t.Context(), owner, f.VenueID, fixtureVenue, buildVenueInput(name))
+			if err == nil {
+				savedCount.Add(1)
+			}
+			return err
+		})
+	}
+
+	require.ErrorIs(t, group.Wait(), apperror.ErrStaleVersion)
+	assert.EqualValues(t, 1, savedCount.Load())
 }
 
 func TestDeletePosition_HeldByPerson_IsRefused(t *testing.T) {
@@ -71,7 +103,7 @@ func TestUpdateShiftTemplate_SeventeenHours_IsRefused(t *testing.T) {
 	f := testkit.NewServer(t).CreateFixture()
 	input := organization.ShiftTemplateInput{Start: calendar.NewTimeOfDay(18, 0), End: calendar.NewTimeOfDay(11, 0)}
 
-	err := f.Services.Organization.UpdateShiftTemplate(t.Context(), f.Owner.LoadActor(), f.GetTemplateID(api.ShiftTemplateNameEvening), input)
+	err := f.Services.Organization.UpdateShiftTemplate(t.Context(), f.Owner.LoadActor(), f.GetTemplateID(api.ShiftTemplateNameEvening), eveningTemplate, input)
 
 	assertFieldError(t, err, "end", "error.template_length")
 }
@@ -81,7 +113,7 @@ func TestUpdateSettings_NewCurrencyWhileLocked_IsRefused(t *testing.T) {
 	f := testkit.NewServer(t).CreateFixture()
 	f.LockPayroll("2026-09-30")
 
-	err := f.Services.Organization.UpdateSettings(t.Context(), f.Owner.LoadActor(),
+	err := f.Services.Organization.UpdateSettings(t.Context(), f.Owner.LoadActor(), fixtureSettings,
 		organization.Settings{Name: "Harbor Group", Currency: "PLN", Timezone: testkit.Timezone})
 
 	assertFieldError(t, err, "currency", "error.currency_locked")
@@ -106,7 +138,7 @@ func TestListAuditLog_SecondPage_ReturnsOldestRecord(t *testing.T) {
 	f := testkit.NewServer(t).CreateFixture()
 	owner := f.Owner.LoadActor()
 	for range paging.PageSize {
-		require.NoError(t, f.Services.Organization.UpdateVenue(t.Context(), owner, f.VenueID, buildVenueInput("Rooftop")))
+		require.NoError(t, f.Services.Organization.UpdateVenue(t.Context(), owner, f.VenueID, fixtureVenue, fixtureVenue))
 	}
 	firstPage, err := f.Services.Organization.ListAuditLog(t.Context(), owner, organization.AuditFilter{})
 	require.NoError(t, err)

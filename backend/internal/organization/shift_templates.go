@@ -32,14 +32,17 @@ func GetTemplateMinutes(start, end calendar.TimeOfDay) int {
 	return (int(end-start) + minutesPerDay) % minutesPerDay
 }
 
-// UpdateShiftTemplate changes a template's times. Existing shifts keep theirs.
-func (s *Service) UpdateShiftTemplate(ctx context.Context, actor access.Actor, templateID uuid.UUID, input ShiftTemplateInput) error {
+// UpdateShiftTemplate changes a template's times if they still equal original. Existing shifts keep theirs.
+func (s *Service) UpdateShiftTemplate(ctx context.Context, actor access.Actor, templateID uuid.UUID, original, input ShiftTemplateInput) error {
 	return s.changeReferenceData(ctx, actor, func(tx *postgres.Tx) (change, error) {
 		before, err := postgres.QueryRow[ShiftTemplateInput](ctx, tx, `
 			SELECT start_time AS start, end_time AS "end" FROM shift_templates
 			WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE`, actor.OrgID, templateID)
 		if err != nil {
 			return change{}, fmt.Errorf("read shift template %s: %w", templateID, err)
+		}
+		if err := requireUnchanged(before, original, input); err != nil {
+			return change{}, err
 		}
 		if minutes := GetTemplateMinutes(input.Start, input.End); minutes < minTemplateMinutes || minutes > maxTemplateMinutes {
 			return change{}, errTemplateLength

@@ -41,8 +41,9 @@ func (s *Service) CreateVenue(ctx context.Context, actor access.Actor, input Ven
 	})
 }
 
-// UpdateVenue replaces a venue's fields. An inactive venue keeps its people, hours and finance entries.
-func (s *Service) UpdateVenue(ctx context.Context, actor access.Actor, venueID uuid.UUID, input VenueInput) error {
+// UpdateVenue replaces a venue's fields if they still equal original. An inactive venue keeps its
+// people, hours and finance entries.
+func (s *Service) UpdateVenue(ctx context.Context, actor access.Actor, venueID uuid.UUID, original, input VenueInput) error {
 	input.Name = normalizeName(input.Name)
 	return s.changeReferenceData(ctx, actor, func(tx *postgres.Tx) (change, error) {
 		before, err := postgres.QueryRow[VenueInput](ctx, tx, `
@@ -50,6 +51,9 @@ func (s *Service) UpdateVenue(ctx context.Context, actor access.Actor, venueID u
 			WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE`, actor.OrgID, venueID)
 		if err != nil {
 			return change{}, fmt.Errorf("read venue %s: %w", venueID, err)
+		}
+		if err := requireUnchanged(before, original, input); err != nil {
+			return change{}, err
 		}
 		if err := validation.ValidateStruct(input); err != nil {
 			return change{}, err

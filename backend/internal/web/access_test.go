@@ -165,6 +165,7 @@ func TestUpdatePerson_ManagerRaisesOwnRole_IsForbidden(t *testing.T) {
 	f := testkit.NewServer(t).CreateFixture()
 	values := buildPersonValues(f, f.Manager.Email)
 	values.Set("role", "owner")
+	values.Set("original", "{}")
 
 	page := newSignedInBrowser(f, f.Manager).post("/admin/people/"+f.Manager.ID.String(), values)
 
@@ -188,6 +189,7 @@ func TestPersonRoutes_OtherVenuesPerson_AreNotFound(t *testing.T) {
 	other := f.CreateUser("Tiago Silva", api.RoleStaff, f.OtherVenueID)
 	b, path, values := newSignedInBrowser(f, f.Manager), "/admin/people/"+other.ID.String(), buildPersonValues(f, other.Email)
 	values.Set("effectiveFrom", "2024-01-01")
+	values.Set("original", "{}")
 
 	require.Equal(t, http.StatusNotFound, b.get(path).Status)
 	for _, suffix := range []string{"", "/rates", "/rates/delete", "/invitation", "/invitation-link", "/deactivate", "/reactivate"} {

@@ -48,3 +48,16 @@ func TestAuditLog_ManualEntry_ShowsLocalTimesAndReason(t *testing.T) {
 	assert.Contains(t, page.getText(".changes"), "Clock-out: 13 October 2026, 02:00")
 	assert.Contains(t, page.getText(".changes"), "Reason: Dead phone")
 }
+
+func TestAuditLog_DeletedPosition_HidesItsID(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+	b, cookID := newSignedInBrowser(f, f.Owner), f.GetPositionID("Cook").String()
+	b.submitEdit(b.get("/admin/people/"+f.Staff.ID.String()), url.Values{"positionIds": {cookID}})
+	f.Exec(`DELETE FROM user_positions WHERE position_id = $1`, cookID)
+	b.post("/admin/positions/"+cookID+"/delete", nil)
+
+	page := b.get("/admin/audit-log?entityType=user")
+
+	assert.Equal(t, "Positions: Bartender → (removed)", page.getText(".changes"))
+}

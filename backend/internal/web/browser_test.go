@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"errors"
 	"io"
+	"maps"
 	"mime/multipart"
 	"net/http"
 	"net/http/cookiejar"
@@ -76,6 +77,22 @@ func (b *browser) send(method, path, contentType string, body io.Reader) webPage
 	require.NoError(b.t, err)
 	require.NotRegexp(b.t, `\b(web|error|import)\.[a-z]\w+|<no value>`, document.Text(), "a message or parameter is missing")
 	return webPage{Document: document, Status: response.StatusCode, Path: response.Request.URL.Path, Header: response.Header}
+}
+
+// submitEdit posts the edit form of page as a browser would, with the fields in edits replaced.
+func (b *browser) submitEdit(page webPage, edits url.Values) webPage {
+	b.t.Helper()
+	form := page.Find("form:has([name=original])")
+	require.Equal(b.t, 1, form.Length(), "edit forms on %s", page.Path)
+	values := url.Values{}
+	for _, input := range form.Find("input:not([type=checkbox], [type=radio]), input[checked]").EachIter() {
+		values.Add(input.AttrOr("name", ""), input.AttrOr("value", ""))
+	}
+	for _, selected := range form.Find("option[selected]").EachIter() {
+		values.Add(selected.Parent().AttrOr("name", ""), selected.AttrOr("value", ""))
+	}
+	maps.Copy(values, edits)
+	return b.post(form.AttrOr("action", page.Path), values)
 }
 
 func (p webPage) getText(selector string) string {

@@ -34,7 +34,7 @@ func parseDegrees(text string) float64 {
 	return degrees
 }
 
-// FormatCoordinates returns the form that parseCoordinates reads. Six decimals resolve about 10 cm.
-func (formatter) FormatCoordinates(latitude, longitude float64) string {
+// formatCoordinates returns the form that parseCoordinates reads. Six decimals resolve about 10 cm.
+func formatCoordinates(latitude, longitude float64) string {
 	return fmt.Sprintf("%.6f, %.6f", latitude, longitude)
 }

@@ -15,7 +15,7 @@ func FuzzParseCoordinates_AcceptedText_SurvivesFormatting(f *testing.F) {
 		if err != nil || math.Abs(parsed.latitude) > 90 || math.Abs(parsed.longitude) > 180 {
 			return
 		}
-		reparsed, err := parseCoordinates(formatter{}.FormatCoordinates(parsed.latitude, parsed.longitude))
+		reparsed, err := parseCoordinates(formatCoordinates(parsed.latitude, parsed.longitude))
 		require.NoError(t, err)
 		require.InDeltaSlice(t, []float64{parsed.latitude, parsed.longitude}, []float64{reparsed.latitude, reparsed.longitude}, 1e-6)
 	})

@@ -18,8 +18,10 @@ type form struct {
 	// Message is an error that belongs to no field.
 	Message     string
 	FieldErrors map[string]string
-	localizer   i18n.Localizer
-	status      int
+	// ConcurrentChanges lists what changed in the record between loading and saving the form.
+	ConcurrentChanges []fieldChange
+	localizer         i18n.Localizer
+	status            int
 	// fatalError replaces the form with an error page.
 	fatalError error
 }

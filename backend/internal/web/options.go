@@ -15,11 +15,15 @@ import (
 // option is an entry of a select, or a checkbox or radio button.
 type option struct{ Value, Label string }
 
-// listLanguageOptions labels each language in that language.
+// getLanguageName returns the name of a language in that language.
+func getLanguageName(locale string) string {
+	tag := language.Make(locale)
+	return cases.Title(tag).String(display.Self.Name(tag))
+}
+
 func listLanguageOptions() (options []option) {
 	for _, locale := range i18n.Locales {
-		tag := language.Make(locale)
-		options = append(options, option{locale, cases.Title(tag).String(display.Self.Name(tag))})
+		options = append(options, option{locale, getLanguageName(locale)})
 	}
 	return options
 }

@@ -12,6 +12,15 @@ import (
 
 const organizationPath = "/admin/organization"
 
+var settingsForm = editForm[organization.Settings]{
+	parse: func(f *form) organization.Settings {
+		return organization.Settings{Name: f.Get("name"), Currency: f.Get("currency"), Timezone: f.Get("timezone")}
+	},
+	format: func(settings organization.Settings) url.Values {
+		return url.Values{"name": {settings.Name}, "currency": {settings.Currency}, "timezone": {settings.Timezone}}
+	},
+}
+
 type organizationData struct {
 	// Rules is newest first and ends with the default rule, whose date is zero.
 	Rules       []pay.OvertimeRule
@@ -30,9 +39,9 @@ func (s *site) renderOrganization(c *requestContext, f *form) error {
 	today := calendar.DateOf(s.Now(), c.actor.Location)
 	currentRule := pay.Terms{OvertimeRules: rules}.GetOvertimeRule(today)
 	slices.Reverse(rules)
-	settings, format := c.profile.Organization, c.newFormatter()
+	settingsForm.fill(f, organization.GetSettings(c.profile.Organization))
+	format := c.newFormatter()
 	f.setDefaults(url.Values{
-		"name": {settings.Name}, "currency": {settings.Currency}, "timezone": {settings.Timezone},
 		"effectiveFrom":     {today.EndOfWeek().AddDays(1).String()},
 		"thresholdMinutes":  {format.FormatHundredths(int(math.Round(float64(currentRule.ThresholdMinutes) * 100 / 60)))},
 		"multiplierPercent": {format.FormatHundredths(currentRule.MultiplierPercent)},
@@ -50,8 +59,9 @@ func (s *site) finishOrganizationAction(c *requestContext, f *form, notice strin
 
 func (s *site) updateSettings(c *requestContext) error {
 	f := c.newForm(c.PostForm)
-	settings := organization.Settings{Name: f.Get("name"), Currency: f.Get("currency"), Timezone: f.Get("timezone")}
-	f.addError(s.Organization.UpdateSettings(c.Context(), c.actor, settings))
+	settingsForm.submit(c, f, func(original, input organization.Settings) error {
+		return s.Organization.UpdateSettings(c.Context(), c.actor, original, input)
+	})
 	return s.finishOrganizationAction(c, f, "saved")
 }
 

@@ -61,7 +61,7 @@ func (s *site) showNewPerson(c *requestContext) error {
 
 func (s *site) createPerson(c *requestContext) error {
 	f := c.newForm(c.PostForm)
-	person := organization.NewPerson{PersonDetails: parsePersonDetails(f), RateCents: parseOptional(f, "rateCents", f.parseCents)}
+	person := organization.NewPerson{PersonDetails: personForm.parse(f), RateCents: parseOptional(f, "rateCents", f.parseCents)}
 	var userID uuid.UUID
 	isSaved := f.submit(person.PersonDetails, func() (err error) {
 		userID, err = s.Organization.CreatePerson(c.Context(), c.actor, person)
@@ -77,14 +77,6 @@ func renderNewPerson(c *requestContext, f *form) error {
 	return c.render(page{
 		Template: "person_new", Title: c.translate("web.people.add"), BackPath: peoplePath, Form: f, Data: buildPersonOptions(c, nil),
 	})
-}
-
-func parsePersonDetails(f *form) organization.PersonDetails {
-	return organization.PersonDetails{
-		DisplayName: f.Get("displayName"), Email: f.Get("email"), Role: api.Role(f.Get("role")),
-		EmployeeNumber: f.Get("employeeNumber"), Locale: f.Get("locale"),
-		VenueIDs: f.parseIDs("venueIds"), PositionIDs: f.parseIDs("positionIds"),
-	}
 }
 
 func buildPersonOptions(c *requestContext, currentVenueIDs []uuid.UUID) personOptions {

@@ -49,10 +49,9 @@ func TestCreatePerson_InvalidFields_KeepsInputAndShowsEachError(t *testing.T) {
 func TestUpdatePerson_NoVenueChecked_KeepsVenuesUnchecked(t *testing.T) {
 	t.Parallel()
 	f := testkit.NewServer(t).CreateFixture()
-	values := buildPersonValues(f, f.Staff.Email)
-	values.Set("venueIds", "")
+	b := newSignedInBrowser(f, f.Owner)
 
-	page := newSignedInBrowser(f, f.Owner).post("/admin/people/"+f.Staff.ID.String(), values)
+	page := b.submitEdit(b.get("/admin/people/"+f.Staff.ID.String()), url.Values{"venueIds": {""}})
 
 	assert.Equal(t, "Choose at least one venue.", page.getFieldError("venueIds"))
 	assert.Zero(t, page.Find("[name=venueIds][checked]").Length())

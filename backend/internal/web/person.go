@@ -6,12 +6,30 @@ import (
 
 	"github.com/google/uuid"
 
+	"tapshift/backend/api"
 	"tapshift/backend/internal/apperror"
 	"tapshift/backend/internal/calendar"
 	"tapshift/backend/internal/i18n"
 	"tapshift/backend/internal/organization"
 	"tapshift/backend/internal/pay"
 )
+
+var personForm = editForm[organization.PersonDetails]{
+	parse: func(f *form) organization.PersonDetails {
+		return organization.PersonDetails{
+			DisplayName: f.Get("displayName"), Email: f.Get("email"), Role: api.Role(f.Get("role")),
+			EmployeeNumber: f.Get("employeeNumber"), Locale: f.Get("locale"),
+			VenueIDs: f.parseIDs("venueIds"), PositionIDs: f.parseIDs("positionIds"),
+		}
+	},
+	format: func(details organization.PersonDetails) url.Values {
+		return url.Values{
+			"displayName": {details.DisplayName}, "email": {details.Email}, "role": {string(details.Role)},
+			"employeeNumber": {details.EmployeeNumber}, "locale": {details.Locale},
+			"venueIds": uuid.UUIDs(details.VenueIDs).Strings(), "positionIds": uuid.UUIDs(details.PositionIDs).Strings(),
+		}
+	},
+}
 
 type personData struct {
 	organization.Person
@@ -38,12 +56,8 @@ func (s *site) renderPerson(c *requestContext, f *form) error {
 		Person: person, PersonPermissions: organization.GetPersonPermissions(c.actor, person),
 		Options: buildPersonOptions(c, person.VenueIDs), Rates: rates, Today: calendar.DateOf(s.Now(), c.actor.Location),
 	}
-	f.setDefaults(url.Values{
-		"displayName": {person.DisplayName}, "email": {person.Email}, "role": {string(person.Role)},
-		"employeeNumber": {person.EmployeeNumber}, "locale": {person.Locale},
-		"venueIds": uuid.UUIDs(person.VenueIDs).Strings(), "positionIds": uuid.UUIDs(person.PositionIDs).Strings(),
-		"effectiveFrom": {data.Today.String()},
-	})
+	personForm.fill(f, organization.GetEditableDetails(c.actor, person))
+	f.setDefaults(url.Values{"effectiveFrom": {data.Today.String()}})
 	return c.render(page{Template: "person", Title: person.DisplayName, BackPath: peoplePath, Form: f, Data: data})
 }
 
@@ -57,8 +71,10 @@ func (s *site) finishPersonAction(c *requestContext, f *form, notice string) err
 
 func (s *site) updatePerson(c *requestContext) error {
 	f := c.newForm(c.PostForm)
-	details := parsePersonDetails(f)
-	if !f.submit(details, func() error { return s.Organization.UpdatePerson(c.Context(), c.actor, c.getPathID(), details) }) {
+	isSaved := personForm.submit(c, f, func(original, input organization.PersonDetails) error {
+		return s.Organization.UpdatePerson(c.Context(), c.actor, c.getPathID(), original, input)
+	})
+	if !isSaved {
 		return s.renderPerson(c, f)
 	}
 	// The list, because the change can move the person out of the actor's scope.

@@ -11,11 +11,16 @@ import (
 
 const positionsPath = "/admin/positions"
 
+var positionForm = editForm[organization.PositionInput]{
+	parse:  func(f *form) organization.PositionInput { return organization.PositionInput{Name: f.Get("name")} },
+	format: func(position organization.PositionInput) url.Values { return url.Values{"name": {position.Name}} },
+}
+
 func (s *site) listPositions(c *requestContext) error { return renderPositions(c, nil) }
 
 func (s *site) createPosition(c *requestContext) error {
 	f := c.newForm(c.PostForm)
-	f.addError(s.Organization.CreatePosition(c.Context(), c.actor, organization.PositionInput{Name: f.Get("name")}))
+	f.addError(s.Organization.CreatePosition(c.Context(), c.actor, positionForm.parse(f)))
 	if f.HasErrors() {
 		return renderPositions(c, f)
 	}
@@ -30,8 +35,10 @@ func (s *site) showPosition(c *requestContext) error { return renderPosition(c, 
 
 func (s *site) updatePosition(c *requestContext) error {
 	f := c.newForm(c.PostForm)
-	f.addError(s.Organization.UpdatePosition(c.Context(), c.actor, c.getPathID(), organization.PositionInput{Name: f.Get("name")}))
-	if f.HasErrors() {
+	isSaved := positionForm.submit(c, f, func(original, input organization.PositionInput) error {
+		return s.Organization.UpdatePosition(c.Context(), c.actor, c.getPathID(), original, input)
+	})
+	if !isSaved {
 		return renderPosition(c, f)
 	}
 	return c.redirect(positionsPath, "saved")
@@ -52,6 +59,6 @@ func renderPosition(c *requestContext, f *form) error {
 		return apperror.ErrNotFound
 	}
 	position := c.profile.Positions[index]
-	f.setDefaults(url.Values{"name": {position.Name}})
+	positionForm.fill(f, organization.PositionInput{Name: position.Name})
 	return c.render(page{Template: "position", Title: position.Name, BackPath: positionsPath, Form: f, Data: position})
 }

@@ -47,9 +47,10 @@ func TestDeletePosition_Unused_LeavesList(t *testing.T) {
 func TestUpdateShiftTemplate_OvernightTimes_ShowsLength(t *testing.T) {
 	t.Parallel()
 	f := testkit.NewServer(t).CreateFixture()
+	b := newSignedInBrowser(f, f.Owner)
 	path := "/admin/shift-templates/" + f.GetTemplateID(api.ShiftTemplateNameNight).String()
 
-	page := newSignedInBrowser(f, f.Owner).post(path, url.Values{"start": {"23:00"}, "end": {"04:30"}})
+	page := b.submitEdit(b.get(path), url.Values{"start": {"23:00"}, "end": {"04:30"}})
 
 	assert.Equal(t, "Night 5:30 h 23:00–04:30", page.getText("main li:last-child"))
 }
@@ -57,8 +58,9 @@ func TestUpdateShiftTemplate_OvernightTimes_ShowsLength(t *testing.T) {
 func TestUpdateSettings_UnknownTimezone_KeepsInput(t *testing.T) {
 	t.Parallel()
 	f := testkit.NewServer(t).CreateFixture()
+	b := newSignedInBrowser(f, f.Owner)
 
-	page := newSignedInBrowser(f, f.Owner).post("/admin/organization", url.Values{"name": {"Harbor"}, "currency": {"eur"}, "timezone": {"Berlin"}})
+	page := b.submitEdit(b.get("/admin/organization"), url.Values{"name": {"Harbor"}, "currency": {"eur"}, "timezone": {"Berlin"}})
 
 	assert.NotEmpty(t, page.getFieldError("timezone"))
 	assert.Equal(t, "Berlin", page.getFieldValue("timezone"))

@@ -11,6 +11,15 @@ import (
 
 const shiftTemplatesPath = "/admin/shift-templates"
 
+var shiftTemplateForm = editForm[organization.ShiftTemplateInput]{
+	parse: func(f *form) organization.ShiftTemplateInput {
+		return organization.ShiftTemplateInput{Start: f.parseTimeOfDay("start"), End: f.parseTimeOfDay("end")}
+	},
+	format: func(template organization.ShiftTemplateInput) url.Values {
+		return url.Values{"start": {template.Start.String()}, "end": {template.End.String()}}
+	},
+}
+
 func (s *site) listShiftTemplates(c *requestContext) error {
 	return c.render(page{Template: "shift_templates", Title: c.translate("web.nav.shiftTemplates")})
 }
@@ -21,8 +30,10 @@ func (s *site) showShiftTemplate(c *requestContext) error {
 
 func (s *site) updateShiftTemplate(c *requestContext) error {
 	f := c.newForm(c.PostForm)
-	input := organization.ShiftTemplateInput{Start: f.parseTimeOfDay("start"), End: f.parseTimeOfDay("end")}
-	if !f.submit(input, func() error { return s.Organization.UpdateShiftTemplate(c.Context(), c.actor, c.getPathID(), input) }) {
+	isSaved := shiftTemplateForm.submit(c, f, func(original, input organization.ShiftTemplateInput) error {
+		return s.Organization.UpdateShiftTemplate(c.Context(), c.actor, c.getPathID(), original, input)
+	})
+	if !isSaved {
 		return renderShiftTemplate(c, f)
 	}
 	return c.redirect(shiftTemplatesPath, "saved")
@@ -34,6 +45,6 @@ func renderShiftTemplate(c *requestContext, f *form) error {
 		return apperror.ErrNotFound
 	}
 	template := c.profile.ShiftTemplates[index]
-	f.setDefaults(url.Values{"start": {template.Start.String()}, "end": {template.End.String()}})
+	shiftTemplateForm.fill(f, organization.ShiftTemplateInput{Start: template.Start, End: template.End})
 	return c.render(page{Template: "shift_template", Title: c.translate("web.value." + string(template.Name)), BackPath: shiftTemplatesPath, Form: f})
 }

@@ -37,6 +37,7 @@ func buildTemplateFuncs(localizer i18n.Localizer) template.FuncMap {
 		"dict":            buildMap,
 		"staticURL":       getStaticURL,
 		"languageOptions": listLanguageOptions,
+		"coordinates":     formatCoordinates,
 		"templateMinutes": organization.GetTemplateMinutes,
 	}
 }

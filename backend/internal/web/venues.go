@@ -12,6 +12,26 @@ import (
 
 const venuesPath = "/admin/venues"
 
+var venueForm = editForm[organization.VenueInput]{
+	parse: func(f *form) organization.VenueInput {
+		point := parseField(f, "coordinates", "web.invalid.coordinates", parseCoordinates)
+		return organization.VenueInput{
+			Name: f.Get("name"), Latitude: point.latitude, Longitude: point.longitude,
+			GeofenceRadiusM: f.parseInteger("geofenceRadiusM"), Active: f.Get("status") != "inactive",
+		}
+	},
+	format: func(venue organization.VenueInput) url.Values {
+		status := "inactive"
+		if venue.Active {
+			status = "active"
+		}
+		return url.Values{
+			"name": {venue.Name}, "coordinates": {formatCoordinates(venue.Latitude, venue.Longitude)},
+			"geofenceRadiusM": {strconv.Itoa(venue.GeofenceRadiusM)}, "status": {status},
+		}
+	},
+}
+
 func (s *site) listVenues(c *requestContext) error {
 	return c.render(page{Template: "venues", Title: c.translate("web.nav.venues")})
 }
@@ -23,7 +43,7 @@ func (s *site) showNewVenue(c *requestContext) error {
 
 func (s *site) createVenue(c *requestContext) error {
 	f := c.newForm(c.PostForm)
-	input := parseVenueInput(f)
+	input := venueForm.parse(f)
 	isSaved := f.submit(input, func() error {
 		_, err := s.Organization.CreateVenue(c.Context(), c.actor, input)
 		return err
@@ -41,8 +61,10 @@ func (s *site) showVenue(c *requestContext) error { return renderVenue(c, c.newF
 
 func (s *site) updateVenue(c *requestContext) error {
 	f := c.newForm(c.PostForm)
-	input := parseVenueInput(f)
-	if !f.submit(input, func() error { return s.Organization.UpdateVenue(c.Context(), c.actor, c.getPathID(), input) }) {
+	isSaved := venueForm.submit(c, f, func(original, input organization.VenueInput) error {
+		return s.Organization.UpdateVenue(c.Context(), c.actor, c.getPathID(), original, input)
+	})
+	if !isSaved {
 		return renderVenue(c, f)
 	}
 	return c.redirect(venuesPath, "saved")
@@ -53,13 +75,9 @@ func renderVenue(c *requestContext, f *form) error {
 	if index < 0 {
 		return apperror.ErrNotFound
 	}
-	venue, status := c.profile.Venues[index], "inactive"
-	if venue.Active {
-		status = "active"
-	}
-	f.setDefaults(url.Values{
-		"name": {venue.Name}, "coordinates": {c.newFormatter().FormatCoordinates(venue.Latitude, venue.Longitude)},
-		"geofenceRadiusM": {strconv.Itoa(venue.GeofenceRadiusM)}, "status": {status},
+	venue := c.profile.Venues[index]
+	venueForm.fill(f, organization.VenueInput{
+		Name: venue.Name, Latitude: venue.Latitude, Longitude: venue.Longitude, GeofenceRadiusM: venue.GeofenceRadiusM, Active: venue.Active,
 	})
 	return renderVenueForm(c, venue.Name, f)
 }
@@ -71,12 +89,4 @@ func renderVenueForm(c *requestContext, title string, f *form) error {
 	}
 	statusOptions := listTranslatedOptions(c, "web.venues.", "active", "inactive")
 	return c.render(page{Template: "venue", Title: title, BackPath: venuesPath, Form: f, Data: statusOptions})
-}
-
-func parseVenueInput(f *form) organization.VenueInput {
-	point := parseField(f, "coordinates", "web.invalid.coordinates", parseCoordinates)
-	return organization.VenueInput{
-		Name: f.Get("name"), Latitude: point.latitude, Longitude: point.longitude,
-		GeofenceRadiusM: f.parseInteger("geofenceRadiusM"), Active: f.Get("status") != "inactive",
-	}
 }

@@ -16,6 +16,18 @@
   font-weight: 500;
   overflow-wrap: anywhere;
 }
+.alert-body {
+  display: grid;
+  gap: 0.5rem;
+  font-weight: 400;
+}
+.alert .changes {
+  padding: 0.625rem 0.875rem;
+  border-radius: 8px;
+  background: var(--surface);
+  color: var(--text);
+  font-size: 0.9375rem;
+}
 
 .badge {
   display: inline-block;

@@ -11,6 +11,9 @@
   </div>
 {{end}}
 
+{{/* Takes a form that edits a record. */}}
+{{define "original"}}{{with .Get "original"}}<input type="hidden" name="original" value="{{.}}">{{end}}{{end}}
+
 {{/* Also takes Type, InputMode, Autocomplete, List, Placeholder, IsOptional and IsReadOnly. */}}
 {{define "input"}}
   <div class="field">

@@ -4,7 +4,22 @@
 
 {{define "messages"}}
   {{with .Notice}}<p class="alert success" role="status">{{template "icon" "checkmark-circle"}}{{.}}</p>{{end}}
-  {{with .Form.Message}}<p class="alert danger" role="alert">{{template "icon" "alert-circle"}}{{.}}</p>{{end}}
+  {{if .Form.ConcurrentChanges}}
+    <div class="alert warning" role="alert">
+      {{template "icon" "warning"}}
+      <div class="alert-body">
+        <strong>{{t "web.stale.title"}}</strong>
+        <ul class="changes">{{range .Form.ConcurrentChanges}}{{template "change" .}}{{end}}</ul>
+        <p>{{t "web.stale.text"}}</p>
+      </div>
+    </div>
+  {{else if .Form.Message}}
+    <p class="alert danger" role="alert">{{template "icon" "alert-circle"}}{{.Form.Message}}</p>
+  {{end}}
+{{end}}
+
+{{define "change"}}
+  <li><span class="muted">{{.Label}}:</span> {{with .Before}}{{.}} → {{end}}{{or .After "–"}}</li>
 {{end}}
 
 {{/* Takes a dict with Icon, Title and Text, and optionally LinkURL and LinkLabel. */}}

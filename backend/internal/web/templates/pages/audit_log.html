@@ -19,9 +19,7 @@
               <td>{{or .ActorName "Tapshift"}}<p class="hint">{{$.FormatInstant .CreatedAt}}</p></td>
               <td>
                 <ul class="changes">
-                  {{range .Changes}}
-                    <li><span class="muted">{{.Label}}:</span> {{with .Before}}{{.}} → {{end}}{{or .After "–"}}</li>
-                  {{end}}
+                  {{range .Changes}}{{template "change" .}}{{end}}
                   {{with .Reason}}<li><span class="muted">{{t "web.common.reason"}}:</span> {{.}}</li>{{end}}
                 </ul>
               </td>

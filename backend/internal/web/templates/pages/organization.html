@@ -2,6 +2,7 @@
   <div class="columns">
     <form method="post" action="/admin/organization" class="card stack" novalidate>
       <h2>{{t "web.common.details"}}</h2>
+      {{template "original" .Form}}
       {{template "input" dict "Form" .Form "Name" "name" "Label" (t "web.field.name")}}
       {{template "input" dict "Form" .Form "Name" "currency" "Label" (t "web.field.currency") "List" "currencies" "Hint" (t "web.organization.currencyHint")}}
       {{template "input" dict "Form" .Form "Name" "timezone" "Label" (t "web.field.timezone") "List" "timezones" "Hint" (t "web.organization.timezoneHint")}}

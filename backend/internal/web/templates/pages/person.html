@@ -15,6 +15,7 @@
     {{if .Data.CanEdit}}
       <form method="post" action="/admin/people/{{.Data.ID}}" class="card stack" novalidate>
         <h2>{{t "web.common.details"}}</h2>
+        {{template "original" .Form}}
         {{template "personFields" dict "Form" .Form "Options" .Data.Options "IsEmailReadOnly" (not .Data.CanChangeEmail)}}
         <div class="actions"><button class="button primary">{{t "web.common.save"}}</button></div>
       </form>

@@ -1,5 +1,6 @@
 {{define "content"}}
   <form method="post" action="/admin/positions/{{.Data.ID}}" class="card stack narrow" novalidate>
+    {{template "original" .Form}}
     {{template "input" dict "Form" .Form "Name" "name" "Label" (t "web.field.name")}}
     <div class="actions">
       <button class="button primary">{{t "web.common.save"}}</button>

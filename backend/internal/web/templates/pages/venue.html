@@ -1,5 +1,6 @@
 {{define "content"}}
   <form method="post" class="card stack narrow" novalidate>
+    {{template "original" .Form}}
     {{template "input" dict "Form" .Form "Name" "name" "Label" (t "web.field.name")}}
     {{template "input" dict "Form" .Form "Name" "coordinates" "Label" (t "web.field.coordinates") "Hint" (t "web.venues.coordinatesHint")}}
     <div class="actions">

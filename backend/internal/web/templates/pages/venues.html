@@ -18,7 +18,7 @@
                   <div><a class="row-link" href="/admin/venues/{{.ID}}">{{.Name}}</a></div>
                 </div>
               </th>
-              <td data-label="{{t "web.field.coordinates"}}">{{$.FormatCoordinates .Latitude .Longitude}}</td>
+              <td data-label="{{t "web.field.coordinates"}}">{{coordinates .Latitude .Longitude}}</td>
               <td data-label="{{t "web.field.geofenceRadiusM"}}" class="number">{{.GeofenceRadiusM}}</td>
               <td data-label="{{t "web.field.status"}}">
                 {{if .Active}}<span class="badge success">{{t "web.venues.active"}}</span>{{else}}<span class="badge neutral">{{t "web.venues.inactive"}}</span>{{end}}
