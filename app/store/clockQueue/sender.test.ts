@@ -53,6 +53,21 @@ test('retries within two seconds if the attempt at a reconnect fails after a lon
   expect(queue.store.getState().events).toEqual([]);
 });
 
+test('retries within two seconds if several reconnects join one failing attempt', async () => {
+  let failAttempt = () => {};
+  postRequest.mockReturnValueOnce(
+    new Promise((_resolve, reject) => (failAttempt = () => reject(createNetworkError('timeout')))),
+  );
+  await jest.advanceTimersToNextTimerAsync();
+  for (const isOnline of [false, true, false, true]) setOnline(isOnline);
+  failAttempt();
+  postRequest.mockResolvedValue({});
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(queue.store.getState().events).toEqual([]);
+});
+
 test('sends again on foreground', async () => {
   jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
   await jest.advanceTimersByTimeAsync(0);

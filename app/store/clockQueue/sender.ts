@@ -15,12 +15,14 @@ export function startClockSender(queue: ClockQueue, onEventSettled: () => void) 
   let isStopped = false;
 
   async function flushQueue() {
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
     try {
       await queue.flushEvents();
       failureCount = 0;
     } catch {
-      clearTimeout(retryTimer);
-      if (!isStopped) retryTimer = setTimeout(flushQueue, getRetryDelay(failureCount++));
+      // Concurrent calls share one attempt, whose failure must count once.
+      if (!isStopped) retryTimer ??= setTimeout(flushQueue, getRetryDelay(failureCount++));
     }
   }
 

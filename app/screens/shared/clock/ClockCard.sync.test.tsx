@@ -35,7 +35,7 @@ describe('offline', () => {
     await clockInOffline();
 
     expect(await findButton('Clock out')).toBeOnTheScreen();
-    expect(screen.getByText('Offline. Your clock-in is saved on this phone.')).toBeOnTheScreen();
+    expect(await screen.findByText('Offline. Your clock-in is saved on this phone.')).toBeOnTheScreen();
   });
 
   test('sends the clock-in on reconnect', async () => {
