@@ -29,13 +29,15 @@ export function ZoomablePhoto({ path, onSwipe }: Props) {
     return clamp(offset, -limit, limit);
   }
 
-  const pinch = Gesture.Pinch().onChange((event) =>
-    scale.set(clamp(scale.get() * event.scaleChange, 1, MAX_SCALE)),
-  );
+  const pinch = Gesture.Pinch()
+    .withTestId('photo-pinch')
+    .onChange((event) => scale.set(clamp(scale.get() * event.scaleChange, 1, MAX_SCALE)));
   const doubleTap = Gesture.Tap()
+    .withTestId('photo-double-tap')
     .numberOfTaps(2)
     .onStart(() => scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE)));
   const pan = Gesture.Pan()
+    .withTestId('photo-pan')
     .maxPointers(1)
     .onChange((event) => {
       offsetX.set(clampOffset(offsetX.get() + event.changeX / scale.get(), width));
@@ -59,7 +61,7 @@ export function ZoomablePhoto({ path, onSwipe }: Props) {
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, doubleTap, pan)}>
       <View collapsable={false} style={{ flex: 1, overflow: 'hidden' }}>
-        <Animated.View style={[{ flex: 1 }, zoomStyle]}>
+        <Animated.View testID="zoomed-photo" style={[{ flex: 1 }, zoomStyle]}>
           <ReportPhoto path={path} contentFit="contain" />
         </Animated.View>
       </View>
