@@ -1,6 +1,21 @@
 import { API_URL } from './support/environment';
 import { callApi, expect, openTab, test } from './support/fixtures';
-import { fillReport } from './support/reports';
+import { attachPhotos, fillReport, REPORT_TITLE } from './support/reports';
+
+test('a draft is sent with its photo after a restart', async ({ openApp, organization }) => {
+  const page = await openApp(organization.accounts.staff);
+  await fillReport(page);
+  await attachPhotos(page, [[800, 600]]);
+
+  await page.reload();
+  await openTab(page, 'Report');
+  await page.getByRole('button', { name: 'Send to managers' }).click();
+
+  await expect(page.getByText('Report sent')).toBeVisible();
+  expect((await callApi(organization.accounts.manager, 'GET', '/reports')).items).toMatchObject([
+    { type: 'damage', title: REPORT_TITLE, photoPaths: [expect.any(String)] },
+  ]);
+});
 
 test('a report whose response is lost is stored once after a restart', async ({ openApp, organization }) => {
   const page = await openApp(organization.accounts.staff);

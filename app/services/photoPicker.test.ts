@@ -1,10 +1,11 @@
 import { ImageManipulator } from 'expo-image-manipulator';
-import { getCameraPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { getCameraPermissionsAsync, getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { nativePhotoPicker } from './photoPicker';
 
 jest.mock('expo-image-picker', () => ({
   getCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
@@ -27,7 +28,7 @@ function arrangeGallery({ width = 4000, height = 3000, photoCount = 1 } = {}) {
   }));
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
-  return { image, context };
+  return { image, context, assets };
 }
 
 test.each([
@@ -64,6 +65,22 @@ test('a cancelled picker returns no photos', async () => {
 
   expect(await nativePhotoPicker.choosePhotos(4)).toEqual([]);
 });
+
+test('a pending photo is compressed like any other', async () => {
+  const { assets } = arrangeGallery();
+  jest.mocked(getPendingResultAsync).mockResolvedValue({ canceled: false, assets });
+
+  expect(await nativePhotoPicker.getPendingPhotos(4)).toEqual(['file:///cache/small.jpg']);
+});
+
+test.each([null, { code: 'ERR_FAILED_TO_PICK_MEDIA', message: 'Failed' }])(
+  'the pending result %j has no photos',
+  async (result) => {
+    jest.mocked(getPendingResultAsync).mockResolvedValue(result);
+
+    expect(await nativePhotoPicker.getPendingPhotos(4)).toEqual([]);
+  },
+);
 
 test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],

@@ -52,4 +52,9 @@ export const nativePhotoPicker: PhotoPicker = {
     } as const;
     return compressPhotos(await ImagePicker.launchImageLibraryAsync(options), limit);
   },
+
+  async getPendingPhotos(limit) {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? compressPhotos(result, limit) : [];
+  },
 };

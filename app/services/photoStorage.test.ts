@@ -13,7 +13,8 @@ jest.mock('expo-file-system', () => {
       return mockFileUris.has(this.uri);
     }
     create() {}
-    async copy(destination: { uri: string }) {
+    async move(destination: { uri: string }) {
+      mockFileUris.delete(this.uri);
       mockFileUris.add(destination.uri);
     }
     delete() {
@@ -46,6 +47,14 @@ test('a saved photo is uploaded from the document directory', async () => {
   expect(await listAppendedParts(key)).toEqual([
     ['photos', { uri: `file:///documents/report-photos/${key}`, name: key, type: 'image/jpeg' }],
   ]);
+});
+
+test('saving a photo leaves no copy in the cache', async () => {
+  mockFileUris.add('file:///cache/small.jpg');
+
+  const key = await nativePhotoStorage.savePhoto('file:///cache/small.jpg');
+
+  expect([...mockFileUris]).toEqual([nativePhotoStorage.getPhotoUri(key)]);
 });
 
 test('a key stays valid when the document directory moves', async () => {

@@ -16,7 +16,7 @@ export const nativePhotoStorage: PhotoStorage = {
   async savePhoto(uri) {
     const key = `${randomUUID()}.jpg`;
     getDirectory().create({ idempotent: true });
-    await new File(uri).copy(getFile(key));
+    await new File(uri).move(getFile(key));
     return key;
   },
 

@@ -19,11 +19,13 @@ export interface PhotoPicker {
   takePhoto(): Promise<string[]>;
   /** Opens the system's photo picker, which needs no permission. */
   choosePhotos(limit: number): Promise<string[]>;
+  /** Returns, once, the result of a camera or picker behind which Android destroyed the app's activity. */
+  getPendingPhotos(limit: number): Promise<string[]>;
 }
 
-/** Keeps the photos of queued reports, because the system may purge the picker's cache. */
+/** Keeps the photos of drafts and queued reports, because the system may purge the picker's cache. */
 export interface PhotoStorage {
-  /** Copies a photo and returns its key. */
+  /** Moves a photo out of the cache and returns its key. */
   savePhoto(uri: string): Promise<string>;
   getPhotoUri(key: string): string;
   appendPhoto(form: FormData, fieldName: string, key: string): Promise<void>;

@@ -5,15 +5,21 @@ import { readStoredValue, writeStoredValue } from './storedValue';
 
 const STORAGE_KEY = 'reportQueue';
 
-const queuedReportSchema = z.object({
-  clientId: z.string(),
-  userId: z.string(),
-  venueId: z.string(),
-  type: z.enum(['lowStock', 'damage']),
+export const REPORT_TYPES = ['lowStock', 'damage'] as const;
+
+/** What the user enters. The stored draft has the same shape, so a change raises both versions. */
+export const reportContentSchema = z.object({
+  type: z.enum(REPORT_TYPES),
   title: z.string(),
   description: z.string(),
   /** Keys of PhotoStorage. */
   photoKeys: z.array(z.string()),
+});
+
+const queuedReportSchema = reportContentSchema.extend({
+  clientId: z.string(),
+  userId: z.string(),
+  venueId: z.string(),
   /** The server's reason. A refused report is not sent again until the user asks. */
   refusalMessage: z.string().optional(),
 });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { readRecord } from './clockQueue/record';
 import { restorePreferences, usePreferences } from './preferences';
+import { getReportDraft, restoreReportDraft } from './reportDraft';
 import { restoreReportQueue, useReportQueue } from './reportQueue';
 import { restoreSession, useSession } from './session';
 
@@ -46,6 +47,15 @@ test('opens version 1 of the report queue', async () => {
   await restoreReportQueue();
 
   expect(useReportQueue.getState().reports).toEqual([report]);
+});
+
+test('opens version 1 of the report draft', async () => {
+  const draft = { type: 'damage', title: 'Ice machine', description: 'Leaks', photoKeys: ['photo-1.jpg'] };
+  await AsyncStorage.setItem('report-draft:user-1', JSON.stringify({ version: 1, draft }));
+
+  await restoreReportDraft('user-1');
+
+  expect(getReportDraft('user-1')).toEqual(draft);
 });
 
 test('opens version 1 of the session', async () => {

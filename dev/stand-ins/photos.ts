@@ -13,6 +13,7 @@ export const cannedPhotoPicker: PhotoPicker = {
   requestCameraPermission: async () => true,
   takePhoto: async () => [createPhotoUri()],
   choosePhotos: async () => [createPhotoUri()],
+  getPendingPhotos: async () => [],
 };
 
 function decodeDataUri(uri: string) {
@@ -27,7 +28,7 @@ async function readAsDataUri(uri: string) {
   return `data:image/jpeg;base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`;
 }
 
-/** Replaces the file system: a photo's key is its data URI, which the queue stores with the report. */
+/** Replaces the file system: a photo's key is its data URI, which is stored with the draft or the queued report. */
 export const dataUriPhotoStorage: PhotoStorage = {
   savePhoto: async (uri) => (uri.startsWith('data:') ? uri : readAsDataUri(uri)),
   getPhotoUri: (key) => key,

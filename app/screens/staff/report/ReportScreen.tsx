@@ -3,38 +3,41 @@ import { Keyboard } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { DiscardGuard } from '../../../components/DiscardGuard';
 import { NoVenueState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { VenuePicker } from '../../../components/VenuePicker';
-import { useQueuedReportActions } from '../../../hooks/useQueuedReports';
-import { useIsTabScreen } from '../../../hooks/useScreenLayout';
+import { useReportDraft, useReportDraftActions } from '../../../hooks/useReportDraft';
 import { useSelectedVenue } from '../../../hooks/useSelectedVenue';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useToast } from '../../../hooks/useToast';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useConnectivity } from '../../../store/connectivity';
+import { EMPTY_REPORT_DRAFT, type ReportDraft } from '../../../store/reportDraft';
 import { OwnReportList } from './components/OwnReportList';
 import { ReportFields } from './components/ReportFields';
-import { useReportForm } from './useReportForm';
+import { toFormValues, useReportForm } from './useReportForm';
 
 export function ReportScreen() {
+  const draft = useReportDraft();
+  return draft ? <ReportSections draft={draft} /> : null;
+}
+
+function ReportSections({ draft }: { draft: ReportDraft }) {
   const t = useTranslation();
   const toast = useToast();
   const venue = useSelectedVenue();
-  const isTabScreen = useIsTabScreen();
   const isOnline = useConnectivity((connectivity) => connectivity.isOnline);
-  const { queueReport } = useQueuedReportActions();
+  const { queueDraft, discardDraft } = useReportDraftActions();
   const [section, setSection] = useState<'form' | 'list'>('form');
-  // The form lives here, so that its input survives a look at the list.
-  const form = useReportForm();
+  const form = useReportForm(draft);
+  const clearForm = () => form.reset(toFormValues(EMPTY_REPORT_DRAFT));
   const { submit, isSubmitting, errorMessage } = useSubmit(form, async (values) => {
     if (!venue) return;
-    await queueReport({ ...values, venueId: venue.id });
+    await queueDraft(values, venue.id);
     Keyboard.dismiss();
-    form.reset();
+    clearForm();
     setSection('list');
     if (!isOnline) toast.showSuccess(t('reports.queued'));
   });
@@ -65,9 +68,17 @@ export function ReportScreen() {
         )
       }
     >
-      {showsForm && (venue ? <ReportFields control={form.control} /> : <NoVenueState />)}
+      {showsForm &&
+        (venue ? (
+          <ReportFields
+            control={form.control}
+            draft={draft}
+            onDiscard={() => discardDraft().finally(clearForm)}
+          />
+        ) : (
+          <NoVenueState />
+        ))}
       {!showsForm && <OwnReportList onCreateReport={() => setSection('form')} />}
-      <DiscardGuard hasUnsavedInput={form.formState.isDirty && !isTabScreen} />
     </Screen>
   );
 }

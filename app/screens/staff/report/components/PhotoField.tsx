@@ -8,31 +8,27 @@ import { Icon, type IconName } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { useServices } from '../../../../context/ServicesContext';
 import { useTheme } from '../../../../context/ThemeContext';
+import { MAX_PHOTO_COUNT, useReportDraftActions } from '../../../../hooks/useReportDraft';
 import { useTranslation } from '../../../../i18n/useTranslation';
-import { MAX_PHOTO_COUNT } from '../useReportForm';
-
-interface Props {
-  uris: string[];
-  onChange: (uris: string[]) => void;
-}
 
 /** Four tiles to a row. */
 const TILE_CLASS_NAME = 'h-20 w-[23%] overflow-hidden rounded-xl';
 
-export function PhotoField({ uris, onChange }: Props) {
+export function PhotoField({ photoKeys }: { photoKeys: string[] }) {
   const t = useTranslation();
   const { colors } = useTheme();
-  const { photoPicker } = useServices();
+  const { photoPicker, photoStorage } = useServices();
+  const { addPhotos, removePhoto } = useReportDraftActions();
   const [isPicking, setIsPicking] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const [cameraPrompt, setCameraPrompt] = useState<'undetermined' | 'denied' | null>(null);
-  const remainingCount = MAX_PHOTO_COUNT - uris.length;
+  const remainingCount = MAX_PHOTO_COUNT - photoKeys.length;
 
-  async function addPhotos(pickPhotos: () => Promise<string[]>) {
+  async function runPicker(pickPhotos: () => Promise<string[]>) {
     setIsPicking(true);
     setHasFailed(false);
     try {
-      onChange([...uris, ...(await pickPhotos())]);
+      await addPhotos(await pickPhotos());
     } catch {
       setHasFailed(true);
     }
@@ -61,18 +57,23 @@ export function PhotoField({ uris, onChange }: Props) {
   return (
     <>
       <Field
-        label={t('reports.form.photos', { added: uris.length, limit: MAX_PHOTO_COUNT })}
+        label={t('reports.form.photos', { added: photoKeys.length, limit: MAX_PHOTO_COUNT })}
         error={hasFailed ? t('reports.form.photoFailed') : undefined}
       >
         <View className="flex-row flex-wrap gap-2">
-          {uris.map((uri, index) => (
-            <View key={uri} className={`${TILE_CLASS_NAME} items-end bg-neutralTint`}>
-              <Image aria-hidden source={uri} contentFit="cover" style={StyleSheet.absoluteFill} />
+          {photoKeys.map((key, index) => (
+            <View key={key} className={`${TILE_CLASS_NAME} items-end bg-neutralTint`}>
+              <Image
+                aria-hidden
+                source={photoStorage.getPhotoUri(key)}
+                contentFit="cover"
+                style={StyleSheet.absoluteFill}
+              />
               <Pressable
                 role="button"
                 aria-label={t('reports.form.removePhoto', { position: index + 1 })}
                 disabled={isPicking}
-                onPress={() => onChange(uris.filter((other) => other !== uri))}
+                onPress={() => removePhoto(key)}
                 className="h-11 w-11 items-end p-1.5 active:opacity-60"
               >
                 <View className="rounded-full bg-surface p-0.5">
@@ -91,12 +92,12 @@ export function PhotoField({ uris, onChange }: Props) {
               <SourceTile
                 icon="camera-outline"
                 label={t('reports.form.camera')}
-                onPress={() => addPhotos(takePhotoIfPermitted)}
+                onPress={() => runPicker(takePhotoIfPermitted)}
               />
               <SourceTile
                 icon="images-outline"
                 label={t('reports.form.gallery')}
-                onPress={() => addPhotos(() => photoPicker.choosePhotos(remainingCount))}
+                onPress={() => runPicker(() => photoPicker.choosePhotos(remainingCount))}
               />
             </>
           )}
@@ -107,7 +108,7 @@ export function PhotoField({ uris, onChange }: Props) {
         title={t('reports.camera.explanationTitle')}
         message={t('reports.camera.explanation')}
         confirmLabel={t('reports.camera.continue')}
-        onConfirm={() => addPhotos(requestPermissionAndTakePhoto)}
+        onConfirm={() => runPicker(requestPermissionAndTakePhoto)}
         onClose={() => setCameraPrompt(null)}
       />
       <ConfirmSheet

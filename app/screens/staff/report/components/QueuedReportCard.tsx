@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '../../../../components/Badge';
@@ -7,7 +6,6 @@ import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { Columns } from '../../../../components/Columns';
-import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { IconCircle } from '../../../../components/IconCircle';
 import { Text } from '../../../../components/Text';
 import { useServices } from '../../../../context/ServicesContext';
@@ -17,6 +15,7 @@ import { useToast } from '../../../../hooks/useToast';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { useReportQueue, type QueuedReport } from '../../../../store/reportQueue';
 import { reportTypeAppearance } from '../../../shared/reports/reportAppearance';
+import { DiscardReportButton } from './DiscardReportButton';
 
 const thumbnailStyle = { width: 64, height: 64, borderRadius: 12 };
 
@@ -29,7 +28,6 @@ export function QueuedReportCard({ report }: { report: QueuedReport }) {
   const progress = useReportQueue(({ upload }) =>
     upload?.clientId === report.clientId ? upload.progress : undefined,
   );
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   return (
     <Card>
@@ -63,12 +61,7 @@ export function QueuedReportCard({ report }: { report: QueuedReport }) {
             <Banner message={t('reports.queue.refused', { reason: report.refusalMessage })} />
           )}
           <Columns>
-            <Button
-              compact
-              variant="secondary"
-              label={t('common.discard.confirm')}
-              onPress={() => setIsConfirmingDiscard(true)}
-            />
+            <DiscardReportButton onDiscard={() => removeReport(report)} />
             <Button
               compact
               variant="tinted"
@@ -80,15 +73,6 @@ export function QueuedReportCard({ report }: { report: QueuedReport }) {
       ) : (
         <UploadProgress progress={progress} />
       )}
-      <ConfirmSheet
-        isDestructive
-        isOpen={isConfirmingDiscard}
-        title={t('reports.queue.discardTitle')}
-        message={t('reports.queue.discardMessage')}
-        confirmLabel={t('reports.queue.discardConfirm')}
-        onConfirm={() => removeReport(report).catch(toast.showError)}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
     </Card>
   );
 }

@@ -7,14 +7,23 @@ import { FormContent } from '../../../../components/ScrollContent';
 import { Text } from '../../../../components/Text';
 import { FormTextField } from '../../../../components/TextField';
 import { useTranslation } from '../../../../i18n/useTranslation';
+import type { ReportDraft } from '../../../../store/reportDraft';
+import { REPORT_TYPES } from '../../../../store/reportQueue';
 import { reportTypeAppearance } from '../../../shared/reports/reportAppearance';
-import { REPORT_TYPES, type ReportFormControl } from '../useReportForm';
+import type { ReportFormControl } from '../useReportForm';
+import { DiscardReportButton } from './DiscardReportButton';
 import { PhotoField } from './PhotoField';
 
-export function ReportFields({ control }: { control: ReportFormControl }) {
+interface Props {
+  control: ReportFormControl;
+  draft: ReportDraft;
+  onDiscard: () => Promise<void>;
+}
+
+export function ReportFields({ control, draft, onDiscard }: Props) {
   const t = useTranslation();
   const { field: typeField } = useController({ control, name: 'type' });
-  const { field: photosField } = useController({ control, name: 'photoUris' });
+  const hasInput = draft.title !== '' || draft.description !== '' || draft.photoKeys.length > 0;
 
   return (
     <FormContent>
@@ -41,7 +50,8 @@ export function ReportFields({ control }: { control: ReportFormControl }) {
         placeholder={t(`reports.form.titlePlaceholder.${typeField.value}`)}
       />
       <FormTextField control={control} name="description" label={t('reports.form.description')} multiline />
-      <PhotoField uris={photosField.value} onChange={photosField.onChange} />
+      <PhotoField photoKeys={draft.photoKeys} />
+      {hasInput && <DiscardReportButton onDiscard={onDiscard} />}
     </FormContent>
   );
 }
