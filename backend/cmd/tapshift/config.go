@@ -30,6 +30,8 @@ type serveConfig struct {
 	MetricsAddress string         `env:"METRICS_ADDR"`
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 	TokenSecret    string         `env:"TOKEN_SECRET,notEmpty" validate:"min=32"`
+	AppStoreURL    string         `env:"APP_STORE_URL" validate:"omitempty,http_url"`
+	PlayStoreURL   string         `env:"PLAY_STORE_URL" validate:"omitempty,http_url"`
 	SMTP           mail.SMTPConfig
 	Photos         storage.Config
 }

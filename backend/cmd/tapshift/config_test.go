@@ -53,6 +53,7 @@ func TestLoadConfig_RequiredVariableEmpty_NamesIt(t *testing.T) {
 func TestLoadConfig_InvalidValue_NamesVariableWithoutValue(t *testing.T) {
 	for name, value := range map[string]string{
 		"TOKEN_SECRET": "too-short", "PUBLIC_URL": "tapshift.example", "SMTP_SECURITY": "plaintext", "MAIL_FROM": "shifts", "SMTP_PORT": "submission",
+		"APP_STORE_URL": "apps.example/tapshift", "PLAY_STORE_URL": "market://details",
 	} {
 		t.Run(name, func(t *testing.T) {
 			setRequiredVariables(t)

@@ -33,7 +33,10 @@ func runServe(ctx context.Context, args []string) error {
 	defer db.Close()
 	app, err := application.New(db, application.Options{
 		Options: services.Options{
-			Auth:       auth.Config{TokenSecret: config.TokenSecret, PublicURL: config.Link.PublicURL},
+			Auth: auth.Config{
+				TokenSecret: config.TokenSecret, PublicURL: config.Link.PublicURL,
+				AppStoreURL: config.AppStoreURL, PlayStoreURL: config.PlayStoreURL,
+			},
 			MailSender: mail.SMTPSender{Config: config.SMTP},
 			PhotoStore: photoStore,
 		},

@@ -82,9 +82,13 @@ func (s *Service) sendPasswordMail(ctx context.Context, args passwordMailArgs) e
 	}
 	localizer := i18n.NewLocalizer(user.Locale)
 	params := i18n.Params{"Name": user.DisplayName, "Organization": user.OrganizationName, "Link": link}
-	return s.mailSender.Send(ctx, mail.Message{
+	message := mail.Message{
 		To:      args.Email,
 		Subject: localizer.Translate("mail."+string(args.Purpose)+".subject", params),
 		Body:    localizer.Translate("mail."+string(args.Purpose)+".body", params),
-	})
+	}
+	if args.Purpose == PurposeInvitation {
+		message.Body += "\n\n" + s.formatAppParagraph(localizer)
+	}
+	return s.mailSender.Send(ctx, message)
 }

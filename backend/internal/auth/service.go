@@ -23,6 +23,8 @@ type Config struct {
 	TokenSecret string
 	// PublicURL is the base of the links in e-mails.
 	PublicURL string
+	// AppStoreURL and PlayStoreURL are where users get the app. Either may be empty.
+	AppStoreURL, PlayStoreURL string
 	// PasswordHashCost is the bcrypt cost; zero selects bcrypt's default.
 	PasswordHashCost int
 }

@@ -24,11 +24,14 @@ type account struct {
 	Active       bool
 }
 
-// SignIn verifies the credentials and starts a session.
+// SignIn verifies the credentials and starts a session of the app.
 func (s *Service) SignIn(ctx context.Context, request api.SignInRequest, clientIP string) (api.Tokens, error) {
 	user, err := s.verifyCredentials(ctx, request, clientIP)
 	if err != nil {
 		return api.Tokens{}, err
+	}
+	if _, err := s.DB.Exec(ctx, `UPDATE users SET has_used_app = true WHERE id = $1 AND NOT has_used_app`, user.ID); err != nil {
+		return api.Tokens{}, fmt.Errorf("record first sign-in: %w", err)
 	}
 	claims, err := s.createSession(ctx, user, sessionLifetime)
 	if err != nil {

@@ -2,7 +2,6 @@ package organization
 
 import (
 	"context"
-	"fmt"
 	"strings"
 
 	"tapshift/backend/api"
@@ -56,24 +55,4 @@ func (s *Service) UpdateSettings(ctx context.Context, actor access.Actor, origin
 			actor.OrgID, settings.Name, settings.Currency, settings.Timezone)
 		return change{entityType: "organization", entityID: actor.OrgID, action: "update", before: before, after: settings}, err
 	})
-}
-
-// SetupProgress says which steps of the first-run checklist are done.
-type SetupProgress struct {
-	HasVenue bool
-	// HasPeople means that the organization has a user besides the actor.
-	HasPeople bool
-}
-
-// GetSetupProgress returns the state of an owner's checklist.
-func (s *Service) GetSetupProgress(ctx context.Context, actor access.Actor) (SetupProgress, error) {
-	if err := actor.RequireOwner(); err != nil {
-		return SetupProgress{}, err
-	}
-	progress := SetupProgress{HasVenue: len(actor.VenueIDs) > 0}
-	err := s.DB.QueryRow(ctx, `SELECT EXISTS (SELECT FROM users WHERE org_id = $1 AND id <> $2)`, actor.OrgID, actor.UserID).Scan(&progress.HasPeople)
-	if err != nil {
-		return SetupProgress{}, fmt.Errorf("find other users: %w", err)
-	}
-	return progress, nil
 }

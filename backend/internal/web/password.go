@@ -9,6 +9,11 @@ import (
 	"tapshift/backend/internal/middleware"
 )
 
+type passwordSavedData struct {
+	auth.LinkAccount
+	StoreLinks []auth.StoreLink
+}
+
 func (s *site) showForgotPassword(c *requestContext) error { return renderForgotPassword(c, nil) }
 
 func (s *site) requestPasswordReset(c *requestContext) error {
@@ -45,7 +50,8 @@ func (s *site) setPassword(c *requestContext) error {
 	if f.HasErrors() {
 		return renderSetPassword(c, account, f)
 	}
-	return c.render(page{Template: "password_saved", Title: c.translate("web.password.savedTitle"), Data: account})
+	data := passwordSavedData{LinkAccount: account, StoreLinks: s.Auth.ListStoreLinks()}
+	return c.render(page{Template: "password_saved", Title: c.translate("web.password.savedTitle"), Data: data})
 }
 
 func renderSetPassword(c *requestContext, account auth.LinkAccount, f *form) error {

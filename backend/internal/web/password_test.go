@@ -37,6 +37,24 @@ func TestSetPassword_StaffLink_AllowsAppSignIn(t *testing.T) {
 	assert.NoError(t, err)
 }
 
+func TestSetPassword_StoreURLSet_LinksToStore(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t, setPlayStoreURL).CreateFixture()
+
+	page := submitNewPassword(newBrowser(f), issueResetPath(f, f.Staff), "a new password")
+
+	assert.Equal(t, playStoreURL, page.Find(".store-links a").AttrOr("href", ""))
+}
+
+func TestSetPassword_NoStoreURL_TellsStaffWhomToAsk(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+
+	page := submitNewPassword(newBrowser(f), issueResetPath(f, f.Staff), "a new password")
+
+	assert.Contains(t, page.getText("main"), "Ask whoever invited you")
+}
+
 func TestSetPassword_ShortPassword_ShowsFieldErrorAndKeepsToken(t *testing.T) {
 	t.Parallel()
 	f := testkit.NewServer(t).CreateFixture()

@@ -1,6 +1,18 @@
 package web
 
-// redirectToFirstPage opens the checklist for an owner who has not finished it, and People otherwise.
+import (
+	"tapshift/backend/internal/auth"
+	"tapshift/backend/internal/organization"
+)
+
+const checklistPath = "/admin/start"
+
+type checklistData struct {
+	organization.SetupProgress
+	StoreLinks []auth.StoreLink
+}
+
+// redirectToFirstPage opens the checklist for an owner without a venue or people, and People otherwise.
 func (s *site) redirectToFirstPage(c *requestContext) error {
 	if c.actor.IsOwner() {
 		progress, err := s.Organization.GetSetupProgress(c.Context(), c.actor)
@@ -8,7 +20,7 @@ func (s *site) redirectToFirstPage(c *requestContext) error {
 			return err
 		}
 		if !progress.HasVenue || !progress.HasPeople {
-			return c.redirect("/admin/start", "")
+			return c.redirect(checklistPath, "")
 		}
 	}
 	return c.redirect(peoplePath, "")
@@ -19,5 +31,6 @@ func (s *site) showChecklist(c *requestContext) error {
 	if err != nil {
 		return err
 	}
-	return c.render(page{Template: "start", Title: c.translate("web.nav.start"), Data: progress})
+	data := checklistData{SetupProgress: progress, StoreLinks: s.Auth.ListStoreLinks()}
+	return c.render(page{Template: "start", Title: c.translate("web.nav.start"), Data: data})
 }

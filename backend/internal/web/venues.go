@@ -52,7 +52,7 @@ func (s *site) createVenue(c *requestContext) error {
 		return renderVenueForm(c, c.translate("web.venues.add"), f)
 	}
 	if len(c.profile.Venues) == 0 {
-		return c.redirect("/admin/start", "saved")
+		return c.redirect(checklistPath, "saved")
 	}
 	return c.redirect(venuesPath, "saved")
 }

@@ -39,6 +39,9 @@
 .public h1 {
   font-size: 1.375rem;
 }
+.public .store-links .button {
+  flex: 1 1 auto;
+}
 
 .skip-link {
   position: fixed;

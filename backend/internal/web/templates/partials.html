@@ -32,6 +32,17 @@
   </div>
 {{end}}
 
+{{/* Takes a dict with Links and Role. */}}
+{{define "storeLinks"}}
+  {{with .Links}}
+    <div class="actions store-links">
+      {{range .}}<a class="button" href="{{.URL}}" target="_blank">{{template "icon" "download"}}{{.StoreName}}</a>{{end}}
+    </div>
+  {{else}}
+    <p class="hint">{{if eq .Role "owner"}}{{t "getApp.askOperator"}}{{else}}{{t "getApp.askInviter"}}{{end}}</p>
+  {{end}}
+{{end}}
+
 {{define "personStatus" -}}
   <span class="badge {{if eq . "active"}}success{{else if eq . "invited"}}warning{{else}}neutral{{end}}">{{t (print "web.value." .)}}</span>
 {{- end}}

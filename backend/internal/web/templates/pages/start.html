@@ -31,9 +31,10 @@
     </li>
     <li>
       <div class="identity">
-        {{template "stepMarker" dict "Number" 3}}
+        {{template "stepMarker" dict "Number" 3 "IsDone" .Data.HasUsedApp}}
         <div><h2>{{t "web.start.appTitle"}}</h2><p class="muted">{{t "web.start.appText" "Email" .Profile.Email}}</p></div>
       </div>
+      {{if or .Data.StoreLinks (not .Data.HasUsedApp)}}{{template "storeLinks" dict "Links" .Data.StoreLinks "Role" .Actor.Role}}{{end}}
     </li>
   </ol>
 {{end}}
