@@ -101,6 +101,9 @@ func (f changeFormatter) formatText(field, text string) string {
 	if slices.Contains(enumeratedFields, field) {
 		return translateOr(f.localizer, "web.value."+text, text)
 	}
+	if timeOfDay, err := calendar.ParseTimeOfDay(text); err == nil && (field == "start" || field == "end") {
+		return f.FormatTimeOfDay(timeOfDay)
+	}
 	if instant, err := time.Parse(time.RFC3339, text); err == nil {
 		return f.FormatInstant(instant)
 	}

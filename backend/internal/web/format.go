@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/text/language"
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/calendar"
@@ -14,18 +15,27 @@ import (
 	"tapshift/backend/internal/money"
 )
 
+var twelveHourLanguageTags = []string{"en-US", "en-CA", "en-AU", "en-NZ", "en-IN", "en-PH"}
+
 var avatarTones = []string{"info", "evening", "afternoon", "warning", "success"}
 
 // formatter writes values in the user's language and the organization's currency and timezone.
 // It is for signed-in pages only.
 type formatter struct {
-	localizer i18n.Localizer
-	location  *time.Location
-	profile   *api.Profile
+	localizer       i18n.Localizer
+	location        *time.Location
+	profile         *api.Profile
+	uses12HourClock bool
 }
 
 func (c *requestContext) newFormatter() formatter {
-	return formatter{localizer: c.localizer, location: c.actor.Location, profile: c.profile}
+	return formatter{localizer: c.localizer, location: c.actor.Location, profile: c.profile, uses12HourClock: c.uses12HourClock()}
+}
+
+// uses12HourClock reports whether the page is in English and the browser's first language is one of twelveHourLanguageTags.
+func (c *requestContext) uses12HourClock() bool {
+	tags, _, err := language.ParseAcceptLanguage(c.Header.Get("Accept-Language"))
+	return err == nil && len(tags) > 0 && c.localizer.Locale == "en" && slices.Contains(twelveHourLanguageTags, tags[0].String())
 }
 
 func (f formatter) FormatMoney(cents int64) string {
@@ -34,8 +44,16 @@ func (f formatter) FormatMoney(cents int64) string {
 
 func (f formatter) FormatDate(date calendar.Date) string { return f.localizer.FormatDate(date) }
 
+// FormatTimeOfDay returns "18:00" or, with a no-break space, "6:00 PM".
+func (f formatter) FormatTimeOfDay(timeOfDay calendar.TimeOfDay) string {
+	if f.uses12HourClock {
+		return time.Time{}.Add(time.Duration(timeOfDay) * time.Minute).Format("3:04\u00a0PM")
+	}
+	return timeOfDay.String()
+}
+
 func (f formatter) FormatTime(instant time.Time) string {
-	return calendar.TimeOfDayOf(instant, f.location).String()
+	return f.FormatTimeOfDay(calendar.TimeOfDayOf(instant, f.location))
 }
 
 func (f formatter) FormatInstant(instant time.Time) string {

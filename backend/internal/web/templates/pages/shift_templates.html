@@ -11,7 +11,7 @@
             <p class="hint">{{t "web.templates.length" "Duration" ($.FormatMinutes (templateMinutes .Start .End))}}</p>
           </div>
         </div>
-        <span class="badge number {{.Name}}">{{.Start}}–{{.End}}</span>
+        <span class="badge number {{.Name}}">{{$.FormatTimeOfDay .Start}}–{{$.FormatTimeOfDay .End}}</span>
         {{template "icon" "chevron-forward"}}
       </li>
     {{end}}
