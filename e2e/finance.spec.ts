@@ -40,3 +40,18 @@ test('a change made meanwhile by another user is shown and kept', async ({ openA
 
   await expect(page.getByRole('button', { name: /€700.00 profit/ })).toBeVisible();
 });
+
+test('a day entered by mistake can be cleared and entered again', async ({ openApp, organization }) => {
+  const page = await openApp(organization.accounts.manager);
+  await openFinance(page);
+  await saveAmount(page, /^Revenue/, '1200');
+
+  await page.getByRole('button', { name: /^Revenue/ }).click();
+  await page.getByRole('button', { name: 'Clear this day' }).click();
+  await page.getByRole('button', { name: 'Clear day' }).click();
+
+  await expect(page.getByRole('button', { name: 'Enter an earlier day' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await saveAmount(page, /^Revenue/, '900');
+  await expect(page.getByRole('button', { name: /€900.00 profit/ })).toBeVisible();
+});

@@ -20,17 +20,30 @@ export function useFinanceComparison({ from, to }: DateRange) {
   });
 }
 
-/** Saves a day and puts the result in the cached lists, so that the next edit starts from the new version. */
-export function useSaveFinanceDay() {
+/** Puts the day that `writeDay` returns in the cached lists, so that the next edit starts from its version. */
+function useFinanceDayMutation<Input>(writeDay: (input: Input) => Promise<Schemas['FinanceDay']>) {
   const queryClient = useQueryClient();
   return useApiMutation(
-    async ({ id, ...body }: { id: string } & Schemas['SaveFinanceDayRequest']) => {
-      const savedDay = await api.put('/finance/{id}', { path: { id }, body });
+    async (input: Input) => {
+      const storedDay = await writeDay(input);
       queryClient.setQueriesData<Schemas['FinanceDayList']>(
         { queryKey: ['finance', 'days'] },
-        (list) => list && { ...list, items: list.items.map((day) => (day.id === id ? savedDay : day)) },
+        (list) =>
+          list && { ...list, items: list.items.map((day) => (day.id === storedDay.id ? storedDay : day)) },
       );
     },
     ['finance'],
+  );
+}
+
+export function useSaveFinanceDay() {
+  return useFinanceDayMutation(({ id, ...body }: { id: string } & Schemas['SaveFinanceDayRequest']) =>
+    api.put('/finance/{id}', { path: { id }, body }),
+  );
+}
+
+export function useClearFinanceDay() {
+  return useFinanceDayMutation(({ id, version }: Schemas['FinanceDay']) =>
+    api.delete('/finance/{id}', { path: { id }, query: { version } }),
   );
 }

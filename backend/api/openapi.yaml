@@ -545,6 +545,26 @@ paths:
                 $ref: "#/components/schemas/FinanceDay"
         default:
           $ref: "#/components/responses/Error"
+    delete:
+      operationId: clearFinanceDay
+      summary: Removes a day's revenue and expenses, so that it is not entered
+      description: A stale version gets 409 stale_version, with the current FinanceDay in details.
+      parameters:
+        - $ref: "#/components/parameters/FinanceDayId"
+        - name: version
+          in: query
+          required: true
+          schema:
+            type: integer
+      responses:
+        "200":
+          description: The cleared day
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FinanceDay"
+        default:
+          $ref: "#/components/responses/Error"
   /reports:
     get:
       operationId: listIssueReports
@@ -2132,6 +2152,7 @@ components:
         - venueId
         - date
         - isEntered
+        - isMissing
         - version
         - revenueCents
         - expenses
@@ -2148,6 +2169,10 @@ components:
         isEntered:
           type: boolean
           description: False until the day is saved, which differs from zero revenue.
+        isMissing:
+          type: boolean
+          description: The day is not entered, is before today and follows the venue's first entered day. At an inactive venue it
+            also precedes the last one.
         version:
           type: integer
         revenueCents:
@@ -2183,7 +2208,7 @@ components:
           type: integer
         missingDayCount:
           type: integer
-          description: Days before today that are not entered.
+          description: The days with isMissing.
         revenueCents:
           $ref: "#/components/schemas/Cents"
         expensesCents:

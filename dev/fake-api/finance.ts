@@ -23,6 +23,7 @@ export function buildFinanceDay(date: string, overrides: Partial<FinanceDay> = {
     venueId: harborBar.id,
     date,
     laborCostCents: 0,
+    isMissing: false,
     ...overrides,
     isEntered: version > 0,
     version,
@@ -31,6 +32,10 @@ export function buildFinanceDay(date: string, overrides: Partial<FinanceDay> = {
     expensesCents,
     profitCents: revenueCents - expensesCents,
   };
+}
+
+function getDateOfId(id: string | undefined) {
+  return id?.split('_')[1] ?? '';
 }
 
 export function addFinanceRoutes(fakeApi: FakeApi, initialDays: FinanceDay[] = []) {
@@ -43,9 +48,14 @@ export function addFinanceRoutes(fakeApi: FakeApi, initialDays: FinanceDay[] = [
     totals: { ...emptyFinanceTotals, enteredDayCount: daysByDate.size },
   }));
   fakeApi.on('put', '/finance/{id}', ({ params, body }) => {
-    const date = params.id?.split('_')[1] ?? '';
+    const date = getDateOfId(params.id);
     const day = buildFinanceDay(date, { ...body, version: body.version + 1 });
     daysByDate.set(date, day);
     return day;
+  });
+  fakeApi.on('delete', '/finance/{id}', ({ params }) => {
+    const date = getDateOfId(params.id);
+    daysByDate.delete(date);
+    return buildFinanceDay(date);
   });
 }

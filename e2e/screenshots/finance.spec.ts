@@ -1,13 +1,13 @@
 import { addDays } from '../../app/utils/date';
 import { getBusinessDate } from '../../app/screens/manager/finance/financeDay';
 import { ORGANIZATION_TIMEZONE } from '../support/environment';
-import { callApi, openTab, test } from '../support/fixtures';
+import { openFinance } from '../support/finance';
+import { callApi, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 test('finance', async ({ openApp, demoOrganization: { accounts, venueIds } }) => {
   const page = await openApp(accounts.manager);
-  await openTab(page, 'More');
-  await page.getByRole('button', { name: /^Finance/ }).click();
+  await openFinance(page);
   await page.getByRole('button', { name: 'Previous' }).click();
   await page.getByRole('button', { name: /^Drinks/ }).click();
   await captureScreen(page, 'finance-edit-expense');
@@ -30,10 +30,25 @@ test('finance', async ({ openApp, demoOrganization: { accounts, venueIds } }) =>
 
 test('invalid amount', async ({ openApp, organization }) => {
   const page = await openApp(organization.accounts.owner);
-  await openTab(page, 'More');
-  await page.getByRole('button', { name: /^Finance/ }).click();
+  await openFinance(page);
   await page.getByRole('button', { name: /^Revenue/ }).click();
   await page.getByLabel('Amount (EUR)').fill('12.345');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await captureScreen(page, 'finance-invalid-amount');
+});
+
+test('first finance day', async ({ openApp, organization }) => {
+  const page = await openApp(organization.accounts.manager);
+  await openFinance(page);
+  await page.getByRole('button', { name: /^Revenue/ }).click();
+  await page.getByLabel('Amount (EUR)').fill('1200');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByText('Last 30 days').waitFor();
+  await captureScreen(page, 'finance-first-day');
+
+  await page.getByRole('button', { name: /^Revenue/ }).click();
+  await captureScreen(page, 'finance-revenue');
+
+  await page.getByRole('button', { name: 'Clear this day' }).click();
+  await captureScreen(page, 'finance-clear-day');
 });

@@ -49,6 +49,18 @@ paths:
           description: The saved day
           content: { application/json: { schema: { $ref: '#/components/schemas/FinanceDay' } } }
         default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: clearFinanceDay
+      summary: Removes a day's revenue and expenses, so that it is not entered
+      description: A stale version gets 409 stale_version, with the current FinanceDay in details.
+      parameters:
+        - $ref: '#/components/parameters/FinanceDayId'
+        - { name: version, in: query, required: true, schema: { type: integer } }
+      responses:
+        '200':
+          description: The cleared day
+          content: { application/json: { schema: { $ref: '#/components/schemas/FinanceDay' } } }
+        default: { $ref: '#/components/responses/Error' }
 components:
   parameters:
     FinanceDayId:
@@ -88,6 +100,7 @@ components:
         - venueId
         - date
         - isEntered
+        - isMissing
         - version
         - revenueCents
         - expenses
@@ -100,6 +113,11 @@ components:
         date: { $ref: '#/components/schemas/Date' }
         isEntered:
           { type: boolean, description: 'False until the day is saved, which differs from zero revenue.' }
+        isMissing:
+          type: boolean
+          description: >-
+            The day is not entered, is before today and follows the venue's first entered day. At an inactive
+            venue it also precedes the last one.
         version: { type: integer }
         revenueCents: { $ref: '#/components/schemas/Cents' }
         expenses: { type: array, items: { $ref: '#/components/schemas/Expense' } }
@@ -115,7 +133,7 @@ components:
       required: [enteredDayCount, missingDayCount, revenueCents, expensesCents, profitCents, laborCostCents]
       properties:
         enteredDayCount: { type: integer }
-        missingDayCount: { type: integer, description: Days before today that are not entered. }
+        missingDayCount: { type: integer, description: The days with isMissing. }
         revenueCents: { $ref: '#/components/schemas/Cents' }
         expensesCents: { $ref: '#/components/schemas/Cents' }
         profitCents: { $ref: '#/components/schemas/Cents' }

@@ -32,16 +32,15 @@ func (s *Service) CompareVenues(ctx context.Context, actor access.Actor, from, t
 		daysByVenue[day.VenueID] = append(daysByVenue[day.VenueID], day)
 	}
 
-	today := s.getToday(actor)
 	items := []api.VenueFinance{}
 	var listedDays []api.FinanceDay
 	for _, venue := range venues {
-		totals := sumDays(daysByVenue[venue.ID], today)
+		totals := sumDays(daysByVenue[venue.ID])
 		if venue.Active || totals.EnteredDayCount > 0 {
 			items = append(items, api.VenueFinance{VenueID: venue.ID, VenueName: venue.Name, Totals: totals})
 			listedDays = append(listedDays, daysByVenue[venue.ID]...)
 		}
 	}
 	slices.SortStableFunc(items, func(a, b api.VenueFinance) int { return cmp.Compare(b.Totals.ProfitCents, a.Totals.ProfitCents) })
-	return api.FinanceComparison{Items: items, Totals: sumDays(listedDays, today)}, nil
+	return api.FinanceComparison{Items: items, Totals: sumDays(listedDays)}, nil
 }

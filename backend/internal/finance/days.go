@@ -35,7 +35,7 @@ func (s *Service) GetDay(ctx context.Context, actor access.Actor, id string) (ap
 	if err != nil {
 		return api.FinanceDay{}, err
 	}
-	return loadDay(ctx, s.DB, actor.OrgID, key)
+	return s.loadDay(ctx, s.DB, actor, key)
 }
 
 // ListDays returns one item per date of the inclusive range, through today, newest first.
@@ -47,7 +47,7 @@ func (s *Service) ListDays(ctx context.Context, actor access.Actor, venueID uuid
 	if err != nil {
 		return api.FinanceDayList{}, err
 	}
-	return api.FinanceDayList{Items: days, Totals: sumDays(days, s.getToday(actor))}, nil
+	return api.FinanceDayList{Items: days, Totals: sumDays(days)}, nil
 }
 
 // authorizeDay parses id, and checks that the actor manages its venue and that its date has begun.
@@ -79,37 +79,43 @@ func (s *Service) loadPeriod(ctx context.Context, actor access.Actor, venueIDs [
 	if today := s.getToday(actor); to.After(today) {
 		to = today
 	}
-	return loadDays(ctx, s.DB, actor.OrgID, venueIDs, from, to)
+	return s.loadDays(ctx, s.DB, actor, venueIDs, from, to)
 }
 
-func loadDay(ctx context.Context, querier postgres.Querier, orgID uuid.UUID, key dayKey) (api.FinanceDay, error) {
-	days, err := loadDays(ctx, querier, orgID, []uuid.UUID{key.venueID}, key.date, key.date)
+func (s *Service) loadDay(ctx context.Context, querier postgres.Querier, actor access.Actor, key dayKey) (api.FinanceDay, error) {
+	days, err := s.loadDays(ctx, querier, actor, []uuid.UUID{key.venueID}, key.date, key.date)
 	if err != nil {
 		return api.FinanceDay{}, err
 	}
 	return days[0], nil
 }
 
-// loadDays returns one item per venue and date of the inclusive range, newest first.
-func loadDays(ctx context.Context, querier postgres.Querier, orgID uuid.UUID, venueIDs []uuid.UUID, from, to calendar.Date) ([]api.FinanceDay, error) {
+// loadDays returns one item per venue and date of the inclusive range, newest first. A day is missing only
+// while its venue records figures: from the first entered day to yesterday or, if inactive, to the last one.
+func (s *Service) loadDays(ctx context.Context, querier postgres.Querier, actor access.Actor, venueIDs []uuid.UUID, from, to calendar.Date) ([]api.FinanceDay, error) {
 	days, err := postgres.QueryRows[api.FinanceDay](ctx, querier, `
+		WITH venue AS MATERIALIZED (
+			SELECT id, (SELECT min(date) FROM daily_finances WHERE venue_id = venues.id) AS start_date,
+				CASE WHEN active THEN $5::date - 1 ELSE (SELECT max(date) FROM daily_finances WHERE venue_id = venues.id) END AS end_date
+			FROM venues WHERE org_id = $1 AND id = ANY($2))
 		SELECT venue.id AS venue_id, period.date, finances.date IS NOT NULL AS is_entered,
+			finances.date IS NULL AND (period.date BETWEEN venue.start_date AND venue.end_date) IS TRUE AS is_missing,
 			coalesce(finances.version, 0) AS version, coalesce(finances.revenue_cents, 0) AS revenue_cents,
 			finances.updated_by, users.display_name AS updated_by_name, finances.updated_at,
 			coalesce((
 				SELECT json_agg(json_build_object('category', category, 'amountCents', amount_cents, 'note', note) ORDER BY line_index)
 				FROM expenses WHERE expenses.venue_id = finances.venue_id AND expenses.date = finances.date
 			), '[]') AS expenses
-		FROM unnest($2::uuid[]) AS venue (id)
+		FROM venue
 		CROSS JOIN (SELECT $3::date + generate_series(0, $4::date - $3::date) AS date) AS period
 		LEFT JOIN daily_finances AS finances ON finances.org_id = $1 AND finances.venue_id = venue.id AND finances.date = period.date
 			AND finances.venue_id = ANY($2) AND finances.date BETWEEN $3 AND $4 -- Lets a hash join use the primary key.
 		LEFT JOIN users ON users.id = finances.updated_by
-		ORDER BY period.date DESC`, orgID, venueIDs, from, to)
+		ORDER BY period.date DESC`, actor.OrgID, venueIDs, from, to, s.getToday(actor))
 	if err != nil {
 		return nil, fmt.Errorf("list finance days: %w", err)
 	}
-	entries, err := payroll.LoadPricedEntries(ctx, querier, orgID, venueIDs, from, to)
+	entries, err := payroll.LoadPricedEntries(ctx, querier, actor.OrgID, venueIDs, from, to)
 	if err != nil {
 		return nil, err
 	}
@@ -131,8 +137,8 @@ func loadDays(ctx context.Context, querier postgres.Querier, orgID uuid.UUID, ve
 	return days, nil
 }
 
-// sumDays totals the entered days. Today is not yet counted as missing.
-func sumDays(days []api.FinanceDay, today calendar.Date) api.FinanceTotals {
+// sumDays totals the entered days and counts the missing ones.
+func sumDays(days []api.FinanceDay) api.FinanceTotals {
 	var totals api.FinanceTotals
 	for _, day := range days {
 		if day.IsEntered {
@@ -141,7 +147,7 @@ func sumDays(days []api.FinanceDay, today calendar.Date) api.FinanceTotals {
 			totals.ExpensesCents += day.ExpensesCents
 			totals.ProfitCents += day.ProfitCents
 			totals.LaborCostCents += day.LaborCostCents
-		} else if day.Date.Before(today) {
+		} else if day.IsMissing {
 			totals.MissingDayCount++
 		}
 	}

@@ -50,15 +50,48 @@ func TestListDays_367Days_ReturnsPeriodTooLong(t *testing.T) {
 func TestListDays_MissingDay_TotalsCoverEnteredDaysOnly(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()
-	fixture.InsertClosedEntry(fixture.Staff, fixture.VenueID, "2026-10-12 12:00", "2026-10-12 17:00")
-	fixture.InsertClosedEntry(fixture.Staff, fixture.VenueID, "2026-10-13 18:00", "2026-10-14 02:00")
-	fixture.Manager.Put(getDayPath(fixture.VenueID, "2026-10-13"), buildDay(0, 120000, 45000)).RequireSuccess()
+	fixture.InsertClosedEntry(fixture.Staff, fixture.VenueID, "2026-10-12 18:00", "2026-10-13 02:00")
+	fixture.InsertClosedEntry(fixture.Staff, fixture.VenueID, "2026-10-13 12:00", "2026-10-13 17:00")
+	fixture.Manager.Put(getDayPath(fixture.VenueID, "2026-10-12"), buildDay(0, 120000, 45000)).RequireSuccess()
 
 	totals := testkit.Decode[api.FinanceDayList](requestDays(fixture, "2026-10-12", "2026-10-14")).Totals
 
 	assert.Equal(t, api.FinanceTotals{
 		EnteredDayCount: 1, MissingDayCount: 1, RevenueCents: 120000, ExpensesCents: 45000, ProfitCents: 75000, LaborCostCents: 8000,
 	}, totals)
+}
+
+func listMissingDates(fixture *testkit.Fixture, from, to string) []string {
+	var dates []string
+	for _, day := range testkit.Decode[api.FinanceDayList](requestDays(fixture, from, to)).Items {
+		if day.IsMissing {
+			dates = append(dates, day.Date.String())
+		}
+	}
+	return dates
+}
+
+func TestListDays_NoEnteredDay_MarksNoDayMissing(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+
+	assert.Empty(t, listMissingDates(fixture, "2026-09-15", "2026-10-14"))
+}
+
+func TestListDays_FirstEnteredDayInRange_MarksLaterDaysBeforeTodayMissing(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	fixture.Manager.Put(getDayPath(fixture.VenueID, "2026-10-11"), buildDay(0, 100)).RequireSuccess()
+
+	assert.Equal(t, []string{"2026-10-13", "2026-10-12"}, listMissingDates(fixture, "2026-09-15", "2026-10-14"))
+}
+
+func TestListDays_FirstEnteredDayBeforeRange_MarksDaysMissing(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	fixture.Manager.Put(getDayPath(fixture.VenueID, "2026-08-01"), buildDay(0, 100)).RequireSuccess()
+
+	assert.Equal(t, []string{"2026-10-13"}, listMissingDates(fixture, "2026-10-13", "2026-10-13"))
 }
 
 func TestGetDay_ThresholdReachedAtAnotherVenue_LaborCostIncludesOvertime(t *testing.T) {
@@ -96,4 +129,22 @@ func TestCompareVenues_InactiveVenues_ListsOnlyThoseWithFigures(t *testing.T) {
 
 	require.Len(t, items, 1)
 	assert.Equal(t, fixture.VenueID, items[0].VenueID)
+}
+
+func TestCompareVenues_VenueWithoutEnteredDay_AddsNoMissingDays(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	fixture.Owner.Put(getDayPath(fixture.VenueID, "2026-10-12"), buildDay(0, 50000)).RequireSuccess()
+
+	assert.Equal(t, 1, requestComparison(fixture).Totals.MissingDayCount)
+}
+
+func TestCompareVenues_InactiveVenue_CountsMissingDaysThroughLastEnteredDay(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	fixture.Owner.Put(getDayPath(fixture.VenueID, "2026-10-02"), buildDay(0, 50000)).RequireSuccess()
+	fixture.Owner.Put(getDayPath(fixture.VenueID, "2026-10-04"), buildDay(0, 50000)).RequireSuccess()
+	fixture.Exec(`UPDATE venues SET active = false`)
+
+	assert.Equal(t, 1, requestComparison(fixture).Totals.MissingDayCount)
 }

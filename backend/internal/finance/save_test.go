@@ -136,3 +136,53 @@ func TestSaveDay_MalformedID_ReturnsNotFound(t *testing.T) {
 
 	fixture.Manager.Put(getDayPath(fixture.VenueID, "2026-02-30"), buildDay(0, 100)).RequireError(http.StatusNotFound, "not_found")
 }
+
+// enterDay saves version 1 of a day and returns its path.
+func enterDay(fixture *testkit.Fixture) string {
+	path := getDayPath(fixture.VenueID, "2026-10-13")
+	fixture.Manager.Put(path, buildDay(0, 120000, 30000)).RequireSuccess()
+	return path
+}
+
+func TestClearDay_CurrentVersion_RestoresNotEnteredDay(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	expected := testkit.Decode[api.FinanceDay](fixture.Manager.Get(getDayPath(fixture.VenueID, "2026-10-13")))
+	path := enterDay(fixture)
+
+	assert.Equal(t, expected, testkit.Decode[api.FinanceDay](fixture.Manager.Delete(path+"?version=1")))
+}
+
+func TestClearDay_StaleVersion_ReturnsConflictWithCurrentDay(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	path := enterDay(fixture)
+	fixture.Owner.Put(path, buildDay(1, 90000)).RequireSuccess()
+
+	body := fixture.Manager.Delete(path+"?version=1").RequireError(http.StatusConflict, "stale_version")
+
+	assert.Subset(t, body.Details, testkit.Object{"revenueCents": 90000.0, "version": 2.0})
+}
+
+func TestClearDay_RepeatedRequest_WritesOneAuditRecord(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	path := enterDay(fixture)
+	fixture.Manager.Delete(path + "?version=1").RequireSuccess()
+
+	fixture.Manager.Delete(path + "?version=1").RequireSuccess()
+
+	assert.Equal(t, []string{"120000"}, testkit.QueryValue[[]string](fixture.Server, `
+		SELECT array_agg(before->>'revenueCents') FROM audit_log
+		WHERE entity_type = 'financeDay' AND action = 'delete' AND after IS NULL`))
+}
+
+func TestSaveDay_VersionReadBeforeClearAndReentry_ReturnsConflict(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	path := enterDay(fixture)
+	fixture.Owner.Delete(path + "?version=1").RequireSuccess()
+	fixture.Owner.Put(path, buildDay(0, 90000)).RequireSuccess()
+
+	fixture.Manager.Put(path, buildDay(1, 130000)).RequireError(http.StatusConflict, "stale_version")
+}

@@ -22,5 +22,8 @@ func init() {
 			body := testkit.Object{"revenueCents": 120000, "expenses": []testkit.Object{}, "version": 0}
 			return testkit.Request{Method: http.MethodPut, Path: getDayPath(fixture), Body: body}
 		}},
+		"clearFinanceDay": {audience: managers, hasScopedID: true, arrange: func(fixture *testkit.Fixture, _ *testkit.User) testkit.Request {
+			return testkit.Request{Method: http.MethodDelete, Path: getDayPath(fixture) + "?version=1"}
+		}},
 	})
 }

@@ -25,3 +25,8 @@ func (s server) SaveFinanceDay(ctx context.Context, request api.SaveFinanceDayRe
 	day, err := s.Finance.SaveDay(ctx, getActor(ctx), request.ID, *request.Body)
 	return api.SaveFinanceDay200JSONResponse(day), err
 }
+
+func (s server) ClearFinanceDay(ctx context.Context, request api.ClearFinanceDayRequestObject) (api.ClearFinanceDayResponseObject, error) {
+	day, err := s.Finance.ClearDay(ctx, getActor(ctx), request.ID, request.Params.Version)
+	return api.ClearFinanceDay200JSONResponse(day), err
+}

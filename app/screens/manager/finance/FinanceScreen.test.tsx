@@ -4,7 +4,7 @@ import type { FakeApi } from '../../../../dev/fake-api/FakeApi';
 import { addFinanceRoutes, buildFinanceDay, emptyFinanceTotals } from '../../../../dev/fake-api/finance';
 import { startFakeApi } from '../../../../dev/testing/fakeApi';
 import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
-import { getDateOf } from '../../../utils/date';
+import { addDays, getDateOf } from '../../../utils/date';
 
 const today = getDateOf(Date.now(), 'Europe/Berlin');
 const drinks = { category: 'drinks', amountCents: 30000, note: 'Keg delivery' };
@@ -21,7 +21,7 @@ async function openFinance(days = [enteredDay], role: 'manager' | 'owner' = 'man
   addFinanceRoutes(fakeApi, days);
   await renderApp(fakeApi);
   await navigateTo('Finance', { date: today });
-  await screen.findByText('Last 30 days');
+  await screen.findByRole('button', { name: /^Revenue/ });
   return fakeApi;
 }
 
@@ -32,6 +32,12 @@ async function enterAmount(rowName: RegExp, text: string) {
 
 function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
+}
+
+async function confirmClearDay() {
+  fireEvent.press(screen.getByRole('button', { name: /^Revenue/ }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Clear this day' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Clear day' }));
 }
 
 function getLastSavedBody(fakeApi: FakeApi) {
@@ -46,10 +52,29 @@ test('shows profit with labor cost, its share and the profit after labor', async
   }
 });
 
-test('marks only past days without figures as missing', async () => {
+test('lists no day before the first entered one', async () => {
+  await openFinance([
+    buildFinanceDay(addDays(today, -1), { isMissing: true }),
+    buildFinanceDay(addDays(today, -2), { version: 1 }),
+  ]);
+
+  expect(screen.getAllByRole('button', { name: /Not entered/ })).toHaveLength(2);
+  expect(screen.getAllByText('Missing')).toHaveLength(1);
+});
+
+test('shows an invitation instead of the list on first use', async () => {
   await openFinance([]);
 
-  expect(screen.getAllByText('Missing')).toHaveLength(29);
+  expect(screen.getByText('See what each day earns')).toBeOnTheScreen();
+  expect(screen.queryByText('Last 30 days')).not.toBeOnTheScreen();
+});
+
+test('offers the calendar for an earlier day on first use', async () => {
+  await openFinance([]);
+
+  pressButton('Enter an earlier day');
+
+  expect(await screen.findByRole('heading', { name: 'Choose a date' })).toBeOnTheScreen();
 });
 
 test('offers no date after today', async () => {
@@ -136,6 +161,43 @@ test('after a conflict, applies the change to the newer version', async () => {
   );
 });
 
+test('after a conflict with a cleared day, says that it was cleared', async () => {
+  const fakeApi = await openFinance();
+  fakeApi.fail('put', '/finance/{id}', 409, {
+    code: 'stale_version',
+    message: '',
+    details: buildFinanceDay(today),
+  });
+  await enterAmount(/^Revenue/, '1300');
+
+  pressButton('Save');
+
+  expect(await screen.findByText(/Someone cleared this day/)).toBeOnTheScreen();
+});
+
+test('clears the opened version of a day after a confirmation', async () => {
+  const fakeApi = await openFinance();
+
+  await confirmClearDay();
+
+  expect(await screen.findByText('Tap to enter the day’s takings')).toBeOnTheScreen();
+  expect(fakeApi.listRequests('delete', '/finance/{id}')).toMatchObject([{ query: { version: '1' } }]);
+});
+
+test('shows the newer figures when clearing a day is refused as stale', async () => {
+  const fakeApi = await openFinance();
+  addFinanceRoutes(fakeApi, [buildFinanceDay(today, { version: 2, revenueCents: 90000 })]);
+  fakeApi.fail('delete', '/finance/{id}', 409, {
+    code: 'stale_version',
+    message: 'Someone else changed this.',
+  });
+
+  await confirmClearDay();
+
+  expect(await screen.findByText('Someone else changed this.')).toBeOnTheScreen();
+  expect(await screen.findByText('€900.00 profit')).toBeOnTheScreen();
+});
+
 test('offers a manager no comparison of venues', async () => {
   await openFinance();
 
@@ -154,4 +216,17 @@ test('shows an owner each venue with its missing days', async () => {
 
   expect(await screen.findByText('Corner Café')).toBeOnTheScreen();
   expect(screen.getByText('2 days missing')).toBeOnTheScreen();
+});
+
+test('shows no amounts for a compared venue without figures', async () => {
+  const fakeApi = await openFinance([], 'owner');
+  fakeApi.on('get', '/finance/comparison', () => ({
+    items: [{ venueId: 'venue-2', venueName: 'Corner Café', totals: emptyFinanceTotals }],
+    totals: { ...emptyFinanceTotals, enteredDayCount: 9 },
+  }));
+
+  fireEvent.press(screen.getByRole('button', { name: /Compare venues/ }));
+
+  expect(await screen.findByText('No figures this month')).toBeOnTheScreen();
+  expect(screen.queryByText('Profit after labor')).not.toBeOnTheScreen();
 });

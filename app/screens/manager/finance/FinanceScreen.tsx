@@ -63,6 +63,7 @@ export function FinanceScreen({ route }: ScreenProps<'Finance'>) {
           date={date}
           today={today}
           onSelectDate={setDate}
+          onOpenCalendar={() => setIsCalendarOpen(true)}
         />
       ) : (
         <NoVenueState />
@@ -79,9 +80,10 @@ interface DayContentProps {
   date: string;
   today: string;
   onSelectDate: (date: string) => void;
+  onOpenCalendar: () => void;
 }
 
-function DayContent({ venueId, date, today, onSelectDate }: DayContentProps) {
+function DayContent({ venueId, date, today, onSelectDate, onOpenCalendar }: DayContentProps) {
   const t = useTranslation();
   const navigation = useNavigation();
   const { role } = useProfile();
@@ -118,6 +120,7 @@ function DayContent({ venueId, date, today, onSelectDate }: DayContentProps) {
               today={today}
               selectedDate={date}
               onSelectDate={onSelectDate}
+              onOpenCalendar={onOpenCalendar}
             />
           </>
         )}

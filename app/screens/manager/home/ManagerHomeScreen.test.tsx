@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addClockRoutes, buildOpenEntry } from '../../../../dev/fake-api/clock';
+import { emptyFinanceTotals } from '../../../../dev/fake-api/finance';
 import {
   buildCorrectionRequest,
   buildLiveBoard,
@@ -52,13 +53,22 @@ test('shows yesterday’s profit and labor share', async () => {
   expect(screen.getByText('27%')).toBeOnTheScreen();
 });
 
-test('asks for yesterday’s figures when they are not entered', async () => {
+test('asks for yesterday’s figures when they are missing', async () => {
   const fakeApi = await startManagerApi();
-  fakeApi.on('get', '/finance', () => ({ items: [], totals: { ...enteredDayTotals, enteredDayCount: 0 } }));
+  fakeApi.on('get', '/finance', () => ({ items: [], totals: { ...emptyFinanceTotals, missingDayCount: 1 } }));
 
   await renderApp(fakeApi);
 
   expect(await screen.findByText('Enter yesterday’s figures')).toBeOnTheScreen();
+});
+
+test('invites a venue that has never entered figures', async () => {
+  const fakeApi = await startManagerApi();
+  fakeApi.on('get', '/finance', () => ({ items: [], totals: emptyFinanceTotals }));
+
+  await renderApp(fakeApi);
+
+  expect(await screen.findByRole('button', { name: /See what each day earns/ })).toBeOnTheScreen();
 });
 
 test('opens the pending correction requests from their row', async () => {

@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { Banner } from '../../../../components/Banner';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
-import { Text } from '../../../../components/Text';
-import { getCategoryLabel } from '../expenseCategories';
-import { calculateProfit, type DayEdit, type DayFigures } from '../financeDay';
+import { calculateProfit, type DayEdit } from '../financeDay';
 import type { DayEditor } from '../useDayEditor';
+import { DayFiguresBox } from './DayFiguresBox';
 import { FigureLine } from './FigureLine';
 
 interface Props {
@@ -34,8 +33,8 @@ export function EditSummary({ editor: { day, hasConflict }, edit }: Props) {
   }
   return (
     <>
-      <DayVersion title={t('finance.conflict.savedVersion')} figures={day} />
-      <DayVersion title={t('finance.conflict.editedVersion')} figures={editedFigures} />
+      <DayFiguresBox title={t('finance.conflict.savedVersion')} figures={day} />
+      <DayFiguresBox title={t('finance.conflict.editedVersion')} figures={editedFigures} />
     </>
   );
 }
@@ -44,26 +43,8 @@ export function EditSummary({ editor: { day, hasConflict }, edit }: Props) {
 export function ConflictBanner({ editor: { day, hasConflict } }: { editor: DayEditor }) {
   const t = useTranslation();
   if (!hasConflict) return null;
-  return <Banner tone="warning" message={t('finance.conflict.message', { name: day.updatedByName ?? '' })} />;
-}
-
-function DayVersion({ title, figures }: { title: string; figures: DayFigures }) {
-  const t = useTranslation();
-  const { formatMoney } = useFormatter();
-  return (
-    <View className="gap-1 rounded-xl bg-background px-3.5 py-3">
-      <Text role="heading" variant="captionStrong" color="primary">
-        {title}
-      </Text>
-      <FigureLine label={t('finance.revenue')} value={formatMoney(figures.revenueCents)} />
-      {figures.expenses.map((expense, index) => (
-        <FigureLine
-          key={index}
-          label={getCategoryLabel(expense.category, t)}
-          value={formatMoney(0 - expense.amountCents)}
-        />
-      ))}
-      <FigureLine isStrong label={t('finance.profit')} value={formatMoney(calculateProfit(figures))} />
-    </View>
-  );
+  const message = day.isEntered
+    ? t('finance.conflict.message', { name: day.updatedByName ?? '' })
+    : t('finance.conflict.cleared');
+  return <Banner tone="warning" message={message} />;
 }

@@ -2,8 +2,10 @@ import { View } from 'react-native';
 
 import type { Schemas } from '../../../../api/types';
 import { Badge } from '../../../../components/Badge';
+import { Button } from '../../../../components/Button';
 import { ListCard } from '../../../../components/Card';
 import { DateBlock } from '../../../../components/DateBlock';
+import { EmptyState } from '../../../../components/EmptyState';
 import { ListRow } from '../../../../components/ListRow';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { Text } from '../../../../components/Text';
@@ -19,13 +21,36 @@ interface Props {
   today: string;
   selectedDate: string;
   onSelectDate: (date: string) => void;
+  onOpenCalendar: () => void;
 }
 
-/** The 30 days as a total, a chart and a list. */
-export function PeriodSection({ list: { items, totals }, period, today, selectedDate, onSelectDate }: Props) {
+/** The 30 days as a total, a chart and a list. Dates before the venue's first entered day are not listed. */
+export function PeriodSection({
+  list: { items, totals },
+  period,
+  today,
+  selectedDate,
+  onSelectDate,
+  onOpenCalendar,
+}: Props) {
   const t = useTranslation();
   const { formatDateRange, formatMoney } = useFormatter();
   const hasFigures = totals.enteredDayCount > 0;
+  const oldestDate = items.filter((day) => day.isEntered || day.isMissing).at(-1)?.date;
+
+  if (!oldestDate) {
+    return (
+      <ListCard>
+        <EmptyState
+          icon="bar-chart-outline"
+          tone="success"
+          title={t('finance.firstUseTitle')}
+          message={t('finance.emptyPeriod')}
+          action={{ label: t('finance.enterEarlierDay'), onPress: onOpenCalendar }}
+        />
+      </ListCard>
+    );
+  }
   return (
     <>
       <SectionHeader
@@ -44,11 +69,22 @@ export function PeriodSection({ list: { items, totals }, period, today, selected
         <Text color="muted">{t('finance.emptyPeriod')}</Text>
       )}
       <ListCard>
-        {items.map((day) => (
-          <View key={day.id} className={day.date === selectedDate ? 'bg-primaryTint' : 'bg-surface'}>
-            <DayRow day={day} isToday={day.date === today} onPress={() => onSelectDate(day.date)} />
-          </View>
-        ))}
+        {items
+          .filter((day) => day.date >= oldestDate)
+          .map((day) => (
+            <View key={day.id} className={day.date === selectedDate ? 'bg-primaryTint' : 'bg-surface'}>
+              <DayRow day={day} isToday={day.date === today} onPress={() => onSelectDate(day.date)} />
+            </View>
+          ))}
+        {oldestDate > period.from && (
+          <Button
+            compact
+            variant="plain"
+            icon="calendar-outline"
+            label={t('finance.enterEarlierDay')}
+            onPress={onOpenCalendar}
+          />
+        )}
       </ListCard>
     </>
   );
@@ -59,7 +95,7 @@ function DayRow({ day, isToday, onPress }: { day: FinanceDay; isToday: boolean; 
   const { formatMoney } = useFormatter();
   const leading = <DateBlock date={day.date} isToday={isToday} />;
   if (!day.isEntered) {
-    const badge = !isToday && <Badge tone="warning" label={t('finance.missing')} />;
+    const badge = day.isMissing && <Badge tone="warning" label={t('finance.missing')} />;
     return (
       <ListRow
         showsChevron

@@ -21,7 +21,7 @@ interface Props {
   selectedDate: string;
 }
 
-/** One bar per entered day, and a ring for each other day. The list below it holds the same figures as text. */
+/** One bar per entered day, and a ring for a missing or selected one. The list below it holds the same figures as text. */
 export function ProfitChart({ days, period, selectedDate }: Props) {
   const t = useTranslation();
   const { colors } = useTheme();
@@ -36,6 +36,7 @@ export function ProfitChart({ days, period, selectedDate }: Props) {
     const centerPercent = 100 - (index + 0.5) * slotPercent;
     const isSelected = day.date === selectedDate;
     if (!day.isEntered) {
+      if (!day.isMissing && !isSelected) return null;
       const stroke = isSelected ? colors.primary : colors.warning;
       return (
         <Circle

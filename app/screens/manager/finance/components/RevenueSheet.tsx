@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -13,6 +14,7 @@ import { formatAmountInput } from '../../../../utils/money';
 import { createRevenueEdit, type FinanceDay } from '../financeDay';
 import { useAmountRule } from '../useAmountRule';
 import { useDayEditor } from '../useDayEditor';
+import { ClearDaySheet } from './ClearDaySheet';
 import { ConflictBanner, EditSummary } from './EditSummary';
 
 interface Props {
@@ -26,6 +28,7 @@ export function RevenueSheet({ day, isOpen, onClose }: Props) {
   const locale = useLocale();
   const { currency, formatDate } = useFormatter();
   const editor = useDayEditor(day, onClose);
+  const [isClearOpen, setIsClearOpen] = useState(false);
   const schema = z.object({ amount: useAmountRule() }).transform(({ amount }) => createRevenueEdit(amount));
   const form = useForm({
     resolver: zodResolver(schema, {}, { raw: true }),
@@ -37,24 +40,40 @@ export function RevenueSheet({ day, isOpen, onClose }: Props) {
   );
 
   return (
-    <Sheet isOpen={isOpen} title={t('finance.revenue')} onClose={onClose}>
-      <FormTextField
-        control={form.control}
-        name="amount"
-        label={t('finance.amount', { currency })}
-        hint={formatDate(day.date, 'long')}
-        keyboardType="decimal-pad"
-        selectTextOnFocus
-        onSubmitEditing={submit}
+    <>
+      <Sheet isOpen={isOpen} title={t('finance.revenue')} onClose={onClose}>
+        <FormTextField
+          control={form.control}
+          name="amount"
+          label={t('finance.amount', { currency })}
+          hint={formatDate(day.date, 'long')}
+          keyboardType="decimal-pad"
+          selectTextOnFocus
+          onSubmitEditing={submit}
+        />
+        <EditSummary editor={editor} edit={pendingEdit} />
+        <ConflictBanner editor={editor} />
+        <Banner message={errorMessage} />
+        <Button
+          label={t(editor.hasConflict ? 'finance.conflict.save' : 'common.save')}
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
+        {editor.day.isEntered && (
+          <Button
+            compact
+            variant="danger"
+            label={t('finance.clear.action')}
+            onPress={() => setIsClearOpen(true)}
+          />
+        )}
+      </Sheet>
+      <ClearDaySheet
+        day={editor.day}
+        isOpen={isClearOpen}
+        onClose={() => setIsClearOpen(false)}
+        onDayChanged={onClose}
       />
-      <EditSummary editor={editor} edit={pendingEdit} />
-      <ConflictBanner editor={editor} />
-      <Banner message={errorMessage} />
-      <Button
-        label={t(editor.hasConflict ? 'finance.conflict.save' : 'common.save')}
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
-    </Sheet>
+    </>
   );
 }

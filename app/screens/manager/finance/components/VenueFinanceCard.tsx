@@ -17,9 +17,7 @@ interface Props {
 
 export function VenueFinanceCard({ venue: { venueName, totals }, largestProfitCents }: Props) {
   const t = useTranslation();
-  const { formatMoney, formatPercent } = useFormatter();
-  const { revenueCents, expensesCents, profitCents, laborCostCents, missingDayCount } = totals;
-  const laborShare = revenueCents > 0 && formatPercent(laborCostCents / revenueCents);
+  const { missingDayCount } = totals;
 
   return (
     <Card>
@@ -31,6 +29,29 @@ export function VenueFinanceCard({ venue: { venueName, totals }, largestProfitCe
           <Badge tone="warning" label={t('finance.comparison.missingDays', { count: missingDayCount })} />
         )}
       </View>
+      {totals.enteredDayCount > 0 ? (
+        <VenueFigures totals={totals} largestProfitCents={largestProfitCents} />
+      ) : (
+        <Text color="muted">{t('finance.comparison.emptyTitle')}</Text>
+      )}
+    </Card>
+  );
+}
+
+function VenueFigures({
+  totals,
+  largestProfitCents,
+}: {
+  totals: Schemas['FinanceTotals'];
+  largestProfitCents: number;
+}) {
+  const t = useTranslation();
+  const { formatMoney, formatPercent } = useFormatter();
+  const { revenueCents, expensesCents, profitCents, laborCostCents } = totals;
+  const laborShare = revenueCents > 0 && formatPercent(laborCostCents / revenueCents);
+
+  return (
+    <>
       <View className="h-1.5 rounded-full bg-border">
         <View
           className={`h-1.5 rounded-full ${profitCents < 0 ? 'bg-danger' : 'bg-success'}`}
@@ -51,6 +72,6 @@ export function VenueFinanceCard({ venue: { venueName, totals }, largestProfitCe
           value={formatMoney(profitCents - laborCostCents)}
         />
       </View>
-    </Card>
+    </>
   );
 }

@@ -34,13 +34,15 @@ export function YesterdayFigures() {
     );
   }
   if (totals?.enteredVenueCount === 0) {
+    // Yesterday is neither entered nor missing at a venue that has not started recording figures.
+    const isMissing = totals.missingVenueCount > 0;
     return (
       <ListCard>
         <ListRow
           leading={<IconCircle icon="trending-up" tone="success" />}
-          title={t('timeReview.home.notEntered')}
+          title={t(isMissing ? 'timeReview.home.notEntered' : 'finance.firstUseTitle')}
           subtitle={t('timeReview.home.notEnteredHint')}
-          onPress={openFinance}
+          onPress={isMissing ? openFinance : () => navigation.navigate('Finance')}
         />
       </ListCard>
     );
