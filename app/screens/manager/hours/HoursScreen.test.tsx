@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildProfile } from '../../../../dev/fake-api/account';
 import type { FakeApi } from '../../../../dev/fake-api/FakeApi';
@@ -24,11 +25,16 @@ async function startHoursApi(profile: Partial<Schemas['Profile']> = {}, report =
   return fakeApi;
 }
 
-async function openHours(fakeApi: FakeApi) {
+async function openHours(fakeApi: FakeApi, fontScale = 1) {
+  Dimensions.set({ window: { width: 360, height: 640, scale: 2, fontScale } });
   const documentExporter = { sharePdf: jest.fn(), shareCsv: jest.fn() };
   await renderApp(fakeApi, { documentExporter });
   await navigateTo('Tabs', { screen: 'Team', params: { section: 'hours' } });
   return documentExporter;
+}
+
+function isInsideScrollView(element: ReturnType<typeof screen.getByRole> | null): boolean {
+  return element !== null && (String(element.type) === 'RCTScrollView' || isInsideScrollView(element.parent));
 }
 
 async function pressButton(name: string | RegExp) {
@@ -42,6 +48,26 @@ test('shows regular hours, overtime and cost per employee and in total', async (
     /€475\.0040:00 regular · 5:00 overtime/,
   );
   expect(screen.getByLabelText('Total: €475.00, 40:00 regular · 5:00 overtime')).toBeOnTheScreen();
+});
+
+test.each([
+  ['pins', 1, false],
+  ['scrolls', 2, true],
+])('%s the period and the totals at font scale %d', async (_behavior, fontScale, expected) => {
+  await openHours(await startHoursApi(), fontScale);
+
+  expect(isInsideScrollView(await screen.findByRole('button', { name: 'Export' }))).toBe(expected);
+  expect(isInsideScrollView(screen.getByRole('tab', { name: 'Month' }))).toBe(expected);
+});
+
+test('keeps the period control beside an error at a large font scale', async () => {
+  const fakeApi = await startHoursApi();
+  fakeApi.fail('get', '/hours', 422, { code: 'period_too_long', message: 'The period is too long.' });
+
+  await openHours(fakeApi, 2);
+
+  await screen.findByText('The period is too long.');
+  expect(screen.getByRole('tab', { name: 'Month' })).toBeOnTheScreen();
 });
 
 test('shows an empty state without an export for a period without hours', async () => {

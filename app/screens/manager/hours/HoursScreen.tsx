@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
+import { Card } from '../../../components/Card';
 import { NoVenueState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useProfile } from '../../../context/ProfileContext';
 import { useToday } from '../../../hooks/useNow';
 import { useHoursReport } from '../../../hooks/usePayroll';
+import { useHasLargeText } from '../../../hooks/useScreenLayout';
 import { useVenueFilter } from '../../../hooks/useSelectedVenue';
 import { getWeekOf } from '../../../utils/period';
 import { HoursQueryView } from '../../shared/hours/components/HoursQueryView';
@@ -17,6 +19,7 @@ import { HoursTotals } from './components/HoursTotals';
 export function HoursScreen() {
   const today = useToday();
   const { venues } = useProfile();
+  const hasLargeText = useHasLargeText();
   const [period, setPeriod] = useState(() => getWeekOf(today));
   const filter = { ...period, venueId: useVenueFilter() };
   const query = useHoursReport(filter);
@@ -29,19 +32,25 @@ export function HoursScreen() {
     );
   }
 
+  const periodPicker = <PeriodPicker period={period} onChange={setPeriod} />;
+  const totals = query.data?.rows.length ? (
+    <HoursTotals totals={query.data.totals} filter={filter} />
+  ) : undefined;
+  // At large font scales, pinned controls would leave room for one row, so they scroll with the rows.
+  const listHeader = hasLargeText && (
+    <Card>
+      {periodPicker}
+      {totals}
+    </Card>
+  );
+
   return (
     <Screen
-      header={
-        <TeamHeader section="hours">
-          <PeriodPicker period={period} onChange={setPeriod} />
-        </TeamHeader>
-      }
-      footer={
-        query.data?.rows.length ? <HoursTotals totals={query.data.totals} filter={filter} /> : undefined
-      }
+      header={<TeamHeader section="hours">{!hasLargeText && periodPicker}</TeamHeader>}
+      footer={!hasLargeText && totals}
     >
-      <HoursQueryView query={query} skeleton={<ListSkeleton rowCount={6} />}>
-        {(report) => <EmployeeList key={period.from} report={report} filter={filter} />}
+      <HoursQueryView query={query} header={listHeader} skeleton={<ListSkeleton rowCount={6} />}>
+        {(report) => <EmployeeList key={period.from} report={report} filter={filter} header={listHeader} />}
       </HoursQueryView>
     </Screen>
   );

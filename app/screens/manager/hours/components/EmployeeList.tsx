@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '../../../../api/types';
@@ -20,8 +21,14 @@ function countWorkedMinutes(row: Schemas['HoursRow']) {
   return row.regularMinutes + row.overtimeMinutes;
 }
 
+interface Props {
+  report: Schemas['HoursReport'];
+  filter: HoursFilter;
+  header: ReactNode;
+}
+
 /** The report's rows with the most hours first, drawn as one card. */
-export function EmployeeList({ report, filter }: { report: Schemas['HoursReport']; filter: HoursFilter }) {
+export function EmployeeList({ report, filter, header }: Props) {
   const t = useTranslation();
   const navigation = useNavigation();
   const rows = [...report.rows].sort((a, b) => countWorkedMinutes(b) - countWorkedMinutes(a));
@@ -48,8 +55,9 @@ export function EmployeeList({ report, filter }: { report: Schemas['HoursReport'
         </View>
       )}
       ListHeaderComponent={
-        // The empty last child adds a gap above the rows only if there is a notice.
+        // The empty last child adds a gap above the rows only if there is a header or a notice.
         <View className="gap-3">
+          {header}
           <LockNotice period={filter} />
           {reviewItems.length > 0 && <ReviewNotice items={reviewItems} />}
           <View />

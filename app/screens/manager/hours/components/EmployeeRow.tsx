@@ -5,6 +5,7 @@ import { Avatar } from '../../../../components/Avatar';
 import { Badge } from '../../../../components/Badge';
 import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { useHasLargeText } from '../../../../hooks/useScreenLayout';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { formatDuration } from '../../../../utils/formatter';
 import { isRunningEntry, listReviewLabels } from '../unreviewedItems';
@@ -21,6 +22,7 @@ interface Props {
 export function EmployeeRow({ row, items, scaleMinutes, onPress }: Props) {
   const t = useTranslation();
   const { formatMoney } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const dayOffCount = row.daysOff.vacation + row.daysOff.sick + row.daysOff.personal;
   const reviewLabels = new Set(
     items.filter((item) => !isRunningEntry(item)).flatMap((item) => listReviewLabels(item, t)),
@@ -33,10 +35,12 @@ export function EmployeeRow({ row, items, scaleMinutes, onPress }: Props) {
       onPress={() => onPress()}
       className="flex-row items-center gap-3 px-4 py-3 active:opacity-60"
     >
-      <Avatar name={row.userName} tone={row.active ? undefined : 'neutral'} />
+      {!hasLargeText && <Avatar name={row.userName} tone={row.active ? undefined : 'neutral'} />}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-start gap-2">
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
+        <View className={hasLargeText ? 'gap-0.5' : 'flex-row items-start gap-2'}>
+          <View
+            className={`flex-row flex-wrap items-center gap-x-1.5 gap-y-1 ${hasLargeText ? '' : 'flex-1'}`}
+          >
             <Text variant="label" className="shrink">
               {row.userName}
             </Text>
@@ -45,7 +49,7 @@ export function EmployeeRow({ row, items, scaleMinutes, onPress }: Props) {
               <Badge key={label} label={label} tone="warning" />
             ))}
           </View>
-          <Text variant="label" tabular maxFontSizeMultiplier={1.4}>
+          <Text variant="label" tabular>
             {formatMoney(row.costCents)}
           </Text>
         </View>

@@ -24,9 +24,13 @@ export function HoursTotals({ totals, filter }: { totals: Schemas['HoursTotals']
   );
 
   return (
-    <View className="flex-row items-center gap-3">
-      <View accessible aria-label={`${t('payroll.total')}: ${cost}, ${hours}`} className="flex-1">
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+    <View className={hasLargeText ? 'gap-2' : 'flex-row items-center gap-3'}>
+      <View
+        accessible
+        aria-label={`${t('payroll.total')}: ${cost}, ${hours}`}
+        className={hasLargeText ? '' : 'flex-1'}
+      >
+        <Text variant="caption" color="muted">
           {hours}
         </Text>
         <Text variant="title" tabular numberOfLines={1} adjustsFontSizeToFit>
@@ -35,7 +39,7 @@ export function HoursTotals({ totals, filter }: { totals: Schemas['HoursTotals']
       </View>
       <Button
         compact
-        icon={hasLargeText ? undefined : 'share-outline'}
+        icon="share-outline"
         label={t('payroll.export.action')}
         onPress={() => setIsExportOpen(true)}
       />
