@@ -1,17 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { addDays, getDateOf, getMonthStart, getTimeOfDayOf, getWeekStart } from '../app/utils/date';
+import { addDays, getMonthStart, getTimeOfDayOf, getWeekStart } from '../app/utils/date';
 import { ORGANIZATION_TIMEZONE } from './support/environment';
+import { callApi, expect, getToday, openTab, test, type Account } from './support/fixtures';
 import {
-  callApi,
-  expect,
-  getToday,
-  openTab,
-  test,
-  type Account,
-  type Organization,
-} from './support/fixtures';
-import { chooseTime, getMinutesAgo, recordEntry, toInstant } from './support/timeEntries';
+  chooseTime,
+  getMinutesAgo,
+  publishShiftBetween,
+  recordEntry,
+  toInstant,
+} from './support/timeEntries';
 
 const workDate = addDays(getToday(), -2);
 
@@ -28,29 +26,11 @@ async function openFlaggedEntry(page: Page) {
   await page.getByRole('button', { name: /^Noah.*off-site/ }).click();
 }
 
-async function publishRunningShift({ accounts, venueIds }: Organization) {
-  const [startAt, endAt] = [getMinutesAgo(180), getMinutesAgo(-180)];
-  const date = getDateOf(startAt, ORGANIZATION_TIMEZONE);
-  const { positionIds } = await callApi(accounts.newStaff, 'GET', '/me');
-  await callApi(accounts.manager, 'POST', '/shifts', {
-    venueId: venueIds[0],
-    userId: accounts.newStaff.id,
-    positionId: positionIds[0],
-    date,
-    startTime: getTimeOfDayOf(startAt, ORGANIZATION_TIMEZONE),
-    endTime: getTimeOfDayOf(endAt, ORGANIZATION_TIMEZONE),
-  });
-  await callApi(accounts.manager, 'POST', '/shifts/publish', {
-    venueId: venueIds[0],
-    week: getWeekStart(date),
-  });
-}
-
 test('the live board moves a late person to "Working now" when they clock in', async ({
   openApp,
   organization,
 }) => {
-  await publishRunningShift(organization);
+  await publishShiftBetween(organization, getMinutesAgo(180), getMinutesAgo(-180));
   const page = await openApp(organization.accounts.manager);
   await page.getByRole('button', { name: '0 of 1 clocked in' }).click();
   await expect(page.getByText('Missing clock-in · 1')).toBeVisible();
@@ -59,6 +39,20 @@ test('the live board moves a late person to "Working now" when they clock in', a
 
   await expect(page.getByText('Working now · 1')).toBeVisible({ timeout: 45_000 });
   await expect(page.getByText('Missing clock-in · 1')).toBeHidden();
+});
+
+test('a missed shift leaves the live board when its time is added', async ({ openApp, organization }) => {
+  const yesterday = addDays(getToday(), -1);
+  await publishShiftBetween(organization, toInstant(yesterday, '10:00'), toInstant(yesterday, '18:00'));
+  const page = await openApp(organization.accounts.manager);
+  await page.getByRole('button', { name: '1 missed shift' }).click();
+
+  await page.getByRole('button', { name: /^Noah/ }).click();
+  await page.getByRole('button', { name: 'Add time entry' }).click();
+  await page.getByRole('radio', { name: 'Forgot to clock in' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('People appear here as soon as they clock in')).toBeVisible();
 });
 
 test('a manager accepts an off-site clock-out from Home', async ({ openApp, organization }) => {

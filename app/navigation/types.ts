@@ -43,7 +43,8 @@ export type MainParamList = {
       }
     | undefined;
   CorrectionRequestDetail: { requestId: string };
-  ManualEntryForm: { userId?: string; venueId?: string; date?: string } | undefined;
+  ManualEntryForm:
+    { userId?: string; venueId?: string; date?: string; clockInAt?: string; clockOutAt?: string } | undefined;
   TimeEntryCorrection: { entryId: string };
   MyCorrectionRequests: undefined;
   TimeReview: { section: 'flagged' | 'requests' } | undefined;

@@ -84,6 +84,14 @@ export const lateShift: Schemas['LiveBoardShift'] = {
   hasDayOff: false,
 };
 
+export const missedShift: Schemas['LiveBoardShift'] = {
+  ...lateShift,
+  shiftId: 'shift-3',
+  startAt: '2026-10-13T16:00:00Z',
+  endAt: '2026-10-14T00:00:00Z',
+  lateMinutes: 0,
+};
+
 export const noPendingActions: Schemas['PendingActions'] = {
   dayOffs: { count: 0 },
   reports: { count: 0, titles: [] },

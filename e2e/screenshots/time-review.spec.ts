@@ -3,7 +3,13 @@ import type { Page } from '@playwright/test';
 import { addDays } from '../../app/utils/date';
 import { callApi, getToday, openTab, test, type Organization } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { chooseTime, getMinutesAgo, recordEntry, toInstant } from '../support/timeEntries';
+import {
+  chooseTime,
+  getMinutesAgo,
+  publishShiftBetween,
+  recordEntry,
+  toInstant,
+} from '../support/timeEntries';
 
 /** Gives the account `newStaff` a flagged entry with a pending correction request, and an open entry. */
 async function arrangeReview({ accounts, venueIds }: Organization) {
@@ -30,6 +36,19 @@ test('live board actions', async ({ openApp, demoOrganization }) => {
   await openTab(page, 'Team');
   await clickButton(page, /Due |\d – \d/);
   await captureScreen(page, 'live-board-actions');
+});
+
+test('missed shift', async ({ openApp, demoOrganization }) => {
+  const yesterday = addDays(getToday(), -1);
+  await publishShiftBetween(demoOrganization, toInstant(yesterday, '10:00'), toInstant(yesterday, '18:00'));
+  const page = await openApp(demoOrganization.accounts.manager);
+  await captureScreen(page, 'manager-home-missed');
+
+  await clickButton(page, /missed shift/);
+  await captureScreen(page, 'live-board-missed');
+
+  await clickButton(page, /^Noah/);
+  await captureScreen(page, 'live-board-missed-actions');
 });
 
 test('invalid manual entry', async ({ openApp, organization }) => {

@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { fromZonedTime } from 'date-fns-tz';
 
+import { getDateOf, getTimeOfDayOf, getWeekStart } from '../../app/utils/date';
 import { ORGANIZATION_TIMEZONE } from './environment';
-import { callApi, expect, type Account } from './fixtures';
+import { callApi, expect, type Account, type Organization } from './fixtures';
 
 export function toInstant(date: string, timeOfDay: string) {
   return fromZonedTime(`${date}T${timeOfDay}`, ORGANIZATION_TIMEZONE).toISOString();
@@ -37,4 +38,26 @@ export async function chooseTime(page: Page, label: string, timeOfDay: string) {
   await page.getByLabel('HH:mm').fill(timeOfDay);
   await page.getByRole('button', { name: 'Done' }).click();
   await expect(page.getByLabel('HH:mm')).toBeHidden();
+}
+
+/** Publishes a shift of the account `newStaff` at the first venue. */
+export async function publishShiftBetween(
+  { accounts, venueIds }: Organization,
+  startAt: string,
+  endAt: string,
+) {
+  const date = getDateOf(startAt, ORGANIZATION_TIMEZONE);
+  const { positionIds } = await callApi(accounts.newStaff, 'GET', '/me');
+  await callApi(accounts.manager, 'POST', '/shifts', {
+    venueId: venueIds[0],
+    userId: accounts.newStaff.id,
+    positionId: positionIds[0],
+    date,
+    startTime: getTimeOfDayOf(startAt, ORGANIZATION_TIMEZONE),
+    endTime: getTimeOfDayOf(endAt, ORGANIZATION_TIMEZONE),
+  });
+  await callApi(accounts.manager, 'POST', '/shifts/publish', {
+    venueId: venueIds[0],
+    week: getWeekStart(date),
+  });
 }

@@ -2,7 +2,7 @@ paths:
   /live-board:
     get:
       operationId: getLiveBoard
-      summary: Returns who is clocked in, who is missing a clock-in, and who starts later today
+      summary: Returns who is clocked in, who is late, who missed a shift, and who starts later today
       parameters:
         - $ref: '#/components/parameters/VenueFilter'
       responses:
@@ -41,7 +41,7 @@ components:
         positionName: { type: string }
         startAt: { $ref: '#/components/schemas/Instant' }
         endAt: { $ref: '#/components/schemas/Instant' }
-        lateMinutes: { type: integer, description: 'Whole minutes since startAt, at least 1; 0 before it.' }
+        lateMinutes: { type: integer, description: 'Minutes since startAt, at least 1; 0 unless running.' }
         hasDayOff:
           { type: boolean, description: 'The employee has an approved absence on the date of the shift.' }
     LiveBoard:
@@ -51,4 +51,9 @@ components:
         generatedAt: { $ref: '#/components/schemas/Instant' }
         working: { type: array, items: { $ref: '#/components/schemas/LiveBoardEntry' } }
         missing: { type: array, items: { $ref: '#/components/schemas/LiveBoardShift' } }
+        missed:
+          type: array
+          description: Unresolved shifts that ended in the last 48 hours, newest first. Omitted if there are none.
+          items: { $ref: '#/components/schemas/LiveBoardShift' }
+          x-go-type-skip-optional-pointer: true
         upcoming: { type: array, items: { $ref: '#/components/schemas/LiveBoardShift' } }

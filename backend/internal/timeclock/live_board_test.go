@@ -132,3 +132,83 @@ func TestGetLiveBoard_NoVenueFilter_CoversOnlyCallersVenues(t *testing.T) {
 	assert.Len(t, getLiveBoard(fixture.Owner).Working, 1)
 	assert.Empty(t, getLiveBoard(fixture.Manager).Working)
 }
+
+func TestGetLiveBoard_EndedShiftsWithoutEntry_AreMissedNewestFirst(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	earlierShiftID := insertStaffShift(fixture, "2026-10-13 10:00", "2026-10-13 18:00")
+	laterShiftID := insertStaffShift(fixture, "2026-10-14 06:00", "2026-10-14 12:00")
+
+	board := getLiveBoard(fixture.Manager)
+
+	require.Len(t, board.Missed, 2)
+	assert.Equal(t, []uuid.UUID{laterShiftID, earlierShiftID}, []uuid.UUID{board.Missed[0].ShiftID, board.Missed[1].ShiftID})
+	assert.Empty(t, board.Missing)
+}
+
+func TestGetLiveBoard_MissedShift_IsListedFor48Hours(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	insertStaffShift(fixture, "2026-10-11 22:00", "2026-10-12 12:01")
+	require.Len(t, getLiveBoard(fixture.Manager).Missed, 1)
+
+	fixture.SetNow(testkit.ParseInstant("2026-10-14 12:01"))
+
+	assert.Empty(t, getLiveBoard(fixture.Manager).Missed)
+}
+
+func TestGetLiveBoard_VoidedEntry_ShiftIsMissed(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	insertStaffShift(fixture, "2026-10-13 10:00", "2026-10-13 18:00")
+	fixture.InsertClosedEntry(fixture.Staff, fixture.VenueID, "2026-10-13 10:00", "2026-10-13 18:00")
+	fixture.Exec(`UPDATE time_entries SET status = 'voided'`)
+
+	assert.Len(t, getLiveBoard(fixture.Manager).Missed, 1)
+}
+
+func TestGetLiveBoard_OpenEntryOfLaterShift_EarlierShiftIsMissed(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	insertStaffShift(fixture, "2026-10-13 10:00", "2026-10-13 18:00")
+	fixture.InsertOpenEntry(fixture.Staff, fixture.VenueID, "2026-10-14 10:00")
+
+	assert.Len(t, getLiveBoard(fixture.Manager).Missed, 1)
+}
+
+func TestGetLiveBoard_ResolvedEndedShift_IsNotMissed(t *testing.T) {
+	t.Parallel()
+	const start, end = "2026-10-13 10:00", "2026-10-13 18:00"
+	for name, resolveShift := range map[string]func(fixture *testkit.Fixture){
+		"closed entry": func(fixture *testkit.Fixture) { fixture.InsertClosedEntry(fixture.Staff, fixture.VenueID, start, end) },
+		"open entry":   func(fixture *testkit.Fixture) { fixture.InsertOpenEntry(fixture.Staff, fixture.VenueID, start) },
+		"entry closed at zero minutes": func(fixture *testkit.Fixture) {
+			fixture.InsertClosedEntry(fixture.Staff, fixture.VenueID, "2026-10-13 09:55", "2026-10-13 09:55")
+		},
+		"entry of a double shift": func(fixture *testkit.Fixture) {
+			precedingShiftID := insertStaffShift(fixture, "2026-10-13 06:00", start)
+			fixture.InsertClosedEntry(fixture.Staff, fixture.VenueID, "2026-10-13 06:00", end)
+			fixture.Exec(`UPDATE time_entries SET shift_id = $1`, precedingShiftID)
+		},
+		"pending correction request": func(fixture *testkit.Fixture) {
+			fixture.Staff.Post("/correction-requests", api.CreateCorrectionRequest{
+				VenueID: fixture.VenueID, Reason: "Phone was dead",
+				ClockInAt: testkit.ParseInstant(start), ClockOutAt: testkit.ParseInstant(end),
+			}).RequireSuccess()
+		},
+		"approved absence": func(fixture *testkit.Fixture) {
+			fixture.InsertDayOff(fixture.Staff, "approved", "2026-10-13", "2026-10-13")
+		},
+		"locked payroll": func(fixture *testkit.Fixture) { fixture.LockPayroll("2026-10-13") },
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			fixture := testkit.NewServer(t).CreateFixture()
+			insertStaffShift(fixture, start, end)
+
+			resolveShift(fixture)
+
+			assert.Empty(t, getLiveBoard(fixture.Manager).Missed)
+		})
+	}
+}

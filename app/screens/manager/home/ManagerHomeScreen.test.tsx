@@ -6,6 +6,7 @@ import {
   buildCorrectionRequest,
   buildLiveBoard,
   lateShift,
+  missedShift,
   noPendingActions,
   workingEntry,
 } from '../../../../dev/fake-api/timeReview';
@@ -41,6 +42,16 @@ test('does not count an overdue entry as present', async () => {
   await renderApp(fakeApi);
 
   expect(await screen.findByText('Nobody clocked in')).toBeOnTheScreen();
+});
+
+test('opens the live board from the row of missed shifts', async () => {
+  const fakeApi = await startManagerApi();
+  fakeApi.on('get', '/live-board', () => buildLiveBoard({ missed: [missedShift] }));
+  await renderApp(fakeApi);
+
+  fireEvent.press(await screen.findByRole('button', { name: /1 missed shift/ }));
+
+  expect(await screen.findByText('Missed shifts · 1')).toBeOnTheScreen();
 });
 
 test('shows yesterday’s profit and labor share', async () => {

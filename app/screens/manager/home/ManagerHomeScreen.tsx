@@ -61,7 +61,9 @@ function Overview() {
         title={t('timeReview.home.pendingActions')}
         trailing={hasVenueChoice && <VenuePicker allowsAll />}
       />
-      <QueryView query={actionsQuery}>{(actions) => <PendingActionList actions={actions} />}</QueryView>
+      <QueryView query={actionsQuery}>
+        {(actions) => <PendingActionList actions={actions} missedShifts={boardQuery.data?.missed ?? []} />}
+      </QueryView>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLiveBoard, lateShift, workingEntry } from '../../../../dev/fake-api/timeReview';
+import { buildLiveBoard, lateShift, missedShift, workingEntry } from '../../../../dev/fake-api/timeReview';
 import type { Schemas } from '../../../api/types';
 import { startFakeApi } from '../../../../dev/testing/fakeApi';
 import { navigateTo, renderApp, setConnected } from '../../../../dev/testing/renderApp';
@@ -8,6 +8,9 @@ import { navigateTo, renderApp, setConnected } from '../../../../dev/testing/ren
 async function openBoard(board: Partial<Schemas['LiveBoard']>) {
   const fakeApi = await startFakeApi({ id: 'manager-1', role: 'manager' });
   fakeApi.on('get', '/live-board', () => buildLiveBoard(board));
+  fakeApi.on('get', '/time-entries/employees', () => ({
+    items: [{ id: lateShift.userId, displayName: lateShift.userName, isFormer: false }],
+  }));
   await renderApp(fakeApi);
   await navigateTo('Tabs', { screen: 'Team' });
   await screen.findByText(/^Updated/);
@@ -42,13 +45,29 @@ test('keeps the last board and its time while offline', async () => {
 });
 
 test('opens a manual entry for the person who is missing', async () => {
-  const fakeApi = await openBoard({ missing: [lateShift] });
-  fakeApi.on('get', '/time-entries/employees', () => ({
-    items: [{ id: lateShift.userId, displayName: lateShift.userName, isFormer: false }],
-  }));
+  await openBoard({ missing: [lateShift] });
 
   fireEvent.press(screen.getByRole('button', { name: /Filip Sikora/ }));
   fireEvent.press(await screen.findByRole('button', { name: 'Add time entry' }));
 
   expect(await screen.findByRole('button', { name: 'Employee: Filip Sikora' })).toBeOnTheScreen();
+});
+
+test('offers no replacement for a missed shift', async () => {
+  await openBoard({ missed: [missedShift] });
+
+  fireEvent.press(screen.getByRole('button', { name: /Filip Sikora/ }));
+
+  expect(await screen.findByRole('button', { name: 'Record an absence' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Find a replacement' })).not.toBeOnTheScreen();
+});
+
+test('fills a manual entry with the times of a missed shift', async () => {
+  await openBoard({ missed: [missedShift] });
+
+  fireEvent.press(screen.getByRole('button', { name: /Filip Sikora/ }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Add time entry' }));
+
+  expect(await screen.findByRole('button', { name: 'Clock-in: 18:00' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Clock-out: 02:00' })).toBeOnTheScreen();
 });

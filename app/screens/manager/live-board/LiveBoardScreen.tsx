@@ -15,7 +15,7 @@ import { useVenueFilter } from '../../../hooks/useSelectedVenue';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { joinDetails } from '../../../utils/text';
 import { TeamHeader } from '../team/TeamHeader';
-import { MissingRow, UpcomingRow, WorkingRow } from './components/BoardRows';
+import { MissedRow, MissingRow, UpcomingRow, WorkingRow } from './components/BoardRows';
 import { ShiftActionsSheet } from './components/ShiftActionsSheet';
 import { useUpdateTimeText } from './components/useUpdateTimeText';
 
@@ -37,7 +37,7 @@ export function LiveBoardScreen() {
 }
 
 function Board({ board, showsVenue }: { board: Schemas['LiveBoard']; showsVenue: boolean }) {
-  const { working, missing, upcoming, generatedAt } = board;
+  const { working, missing, upcoming, missed = [], generatedAt } = board;
   const t = useTranslation();
   const navigation = useNavigation();
   const formatUpdateTime = useUpdateTimeText();
@@ -70,6 +70,16 @@ function Board({ board, showsVenue }: { board: Schemas['LiveBoard']; showsVenue:
           <WorkingRow key={entry.entryId} entry={entry} generatedAt={generatedAt} showsVenue={showsVenue} />
         ))}
       </BoardSection>
+      <BoardSection title={t('timeReview.board.missed')} count={missed.length}>
+        {missed.map((shift) => (
+          <MissedRow
+            key={shift.shiftId}
+            shift={shift}
+            showsVenue={showsVenue}
+            onPress={() => selectShift(shift)}
+          />
+        ))}
+      </BoardSection>
       <BoardSection title={t('timeReview.board.upcoming')} count={upcoming.length}>
         {upcoming.map((shift) => (
           <UpcomingRow
@@ -80,7 +90,7 @@ function Board({ board, showsVenue }: { board: Schemas['LiveBoard']; showsVenue:
           />
         ))}
       </BoardSection>
-      {working.length + missing.length + upcoming.length === 0 && (
+      {working.length + missing.length + missed.length + upcoming.length === 0 && (
         <EmptyState
           icon="moon-outline"
           title={t('timeReview.board.nobody')}
@@ -92,7 +102,12 @@ function Board({ board, showsVenue }: { board: Schemas['LiveBoard']; showsVenue:
         />
       )}
       {selectedShift && (
-        <ShiftActionsSheet shift={selectedShift} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+        <ShiftActionsSheet
+          shift={selectedShift}
+          hasEnded={Date.parse(selectedShift.endAt) <= Date.parse(generatedAt)}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

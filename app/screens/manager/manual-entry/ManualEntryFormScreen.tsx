@@ -8,13 +8,14 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SelectField } from '../../../components/SelectField';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useClientId } from '../../../hooks/useClientId';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { useSelectedVenue } from '../../../hooks/useSelectedVenue';
 import { useCreateManualEntry, useEntryEmployees } from '../../../hooks/useTimeEntries';
 import { useToast } from '../../../hooks/useToast';
 import { useTranslation } from '../../../i18n/useTranslation';
 import type { ScreenProps } from '../../../navigation/types';
-import { createEmptyEntryTimes } from '../../../utils/entryTimes';
+import { createEmptyEntryTimes, toEntryTimes } from '../../../utils/entryTimes';
 import { joinDetails } from '../../../utils/text';
 import { EntryForm, type EntryFormApi } from '../../shared/time-entry/components/EntryForm';
 import { requireClosedTimes, type EntryFormResult } from '../../shared/time-entry/components/entryFormSchema';
@@ -25,10 +26,20 @@ export function ManualEntryFormScreen({ route }: ScreenProps<'ManualEntryForm'>)
   const toast = useToast();
   const navigation = useNavigation();
   const today = useToday();
+  const { timeZone } = useFormatter();
   const selectedVenue = useSelectedVenue();
   const createEntry = useCreateManualEntry();
   const getClientId = useClientId();
-  const { userId = '', venueId = selectedVenue?.id, date = today } = route.params ?? {};
+  const {
+    userId = '',
+    venueId = selectedVenue?.id,
+    date = today,
+    clockInAt,
+    clockOutAt,
+  } = route.params ?? {};
+  const defaultTimes = clockInAt
+    ? toEntryTimes(clockInAt, clockOutAt, timeZone)
+    : createEmptyEntryTimes(date);
   const header = <ScreenHeader title={t('timeReview.manual.title')} />;
 
   async function saveEntry({ times, ...values }: EntryFormResult) {
@@ -50,7 +61,7 @@ export function ManualEntryFormScreen({ route }: ScreenProps<'ManualEntryForm'>)
       header={header}
       submitLabel={t('common.save')}
       reasonHint={t('timeReview.form.employeeSeesReason')}
-      defaults={{ venueId, userId, times: createEmptyEntryTimes(date) }}
+      defaults={{ venueId, userId, times: defaultTimes }}
       renderLeadingFields={(form) => (
         <>
           <EntryVenueField form={form} onChange={() => form.setValue('userId', '')} />

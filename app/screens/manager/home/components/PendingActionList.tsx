@@ -16,7 +16,12 @@ import { abbreviateName, joinDetails } from '../../../../utils/text';
 /** For a longer period, a weekday's name would be ambiguous. */
 const WEEKDAY_NAME_DAY_COUNT = 7;
 
-export function PendingActionList({ actions }: { actions: Schemas['PendingActions'] }) {
+interface Props {
+  actions: Schemas['PendingActions'];
+  missedShifts: Schemas['LiveBoardShift'][];
+}
+
+export function PendingActionList({ actions, missedShifts }: Props) {
   const { dayOffs, reports, flaggedEntries, corrections, shiftTransferCount, unpublishedWeeks } = actions;
   const t = useTranslation();
   const navigation = useNavigation();
@@ -29,6 +34,7 @@ export function PendingActionList({ actions }: { actions: Schemas['PendingAction
     flaggedEntries.count +
     corrections.count +
     shiftTransferCount +
+    missedShifts.length +
     unpublishedWeeks.length;
 
   function formatOldestRequest(createdAt: string) {
@@ -76,6 +82,17 @@ export function PendingActionList({ actions }: { actions: Schemas['PendingAction
         >
           <Text variant="caption" color="muted" numberOfLines={1}>
             {reports.titles.join(', ')}
+          </Text>
+        </ListRow>
+      )}
+      {missedShifts.length > 0 && (
+        <ListRow
+          leading={<IconCircle icon="person-remove-outline" tone="warning" />}
+          title={t('timeReview.home.missedShifts', { count: missedShifts.length })}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Team', params: { section: 'liveBoard' } })}
+        >
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {[...new Set(missedShifts.map((shift) => abbreviateName(shift.userName)))].join(', ')}
           </Text>
         </ListRow>
       )}

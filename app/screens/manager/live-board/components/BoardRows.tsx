@@ -88,6 +88,26 @@ export function MissingRow({ shift, showsVenue, onPress }: ShiftRowProps) {
   );
 }
 
+export function MissedRow({ shift, showsVenue, onPress }: ShiftRowProps) {
+  const t = useTranslation();
+  const { formatDateTime, formatTime } = useFormatter();
+  return (
+    <ListRow
+      leading={<Avatar name={shift.userName} tone="warning" />}
+      title={shift.userName}
+      subtitle={joinDetails(
+        `${formatDateTime(shift.startAt)} – ${formatTime(shift.endAt)}`,
+        showsVenue && shift.venueName,
+      )}
+      onPress={onPress}
+    >
+      <Text variant="captionStrong" color="warning">
+        {t('timeReview.board.missedHint')}
+      </Text>
+    </ListRow>
+  );
+}
+
 export function UpcomingRow({ shift, showsVenue, onPress }: ShiftRowProps) {
   const t = useTranslation();
   const { formatTimeRange } = useFormatter();

@@ -12,12 +12,13 @@ import { ReassignShiftSheet } from '../../schedule/components/ReassignShiftSheet
 
 interface Props {
   shift: Schemas['LiveBoardShift'];
+  hasEnded: boolean;
   isOpen: boolean;
   onClose: () => void;
 }
 
 /** What a manager can do about someone who has not clocked in. */
-export function ShiftActionsSheet({ shift, isOpen, onClose }: Props) {
+export function ShiftActionsSheet({ shift, hasEnded, isOpen, onClose }: Props) {
   const t = useTranslation();
   const navigation = useNavigation();
   const { timeZone } = useFormatter();
@@ -27,19 +28,36 @@ export function ShiftActionsSheet({ shift, isOpen, onClose }: Props) {
   const date = getDateOf(shift.startAt, timeZone);
   const canDecide = profile.role === 'owner' || profile.id !== userId;
 
+  /** The schedule and the absence form show the selected venue, which can differ from the shift's. */
+  function selectShiftVenue() {
+    void updatePreferences({ selectedVenueId: venueId });
+  }
+
   const actions = {
     reassign: () => setReassignedShiftId(shift.shiftId),
+    addEntry: () =>
+      navigation.navigate('ManualEntryForm', {
+        userId,
+        venueId,
+        clockInAt: shift.startAt,
+        clockOutAt: hasEnded ? shift.endAt : undefined,
+      }),
+    recordAbsence: () => {
+      selectShiftVenue();
+      navigation.navigate('RecordAbsence', { userId });
+    },
     openSchedule: () => {
-      void updatePreferences({ selectedVenueId: venueId });
+      selectShiftVenue();
       navigation.navigate('Tabs', { screen: 'Schedule', params: { week: getWeekStart(date) } });
     },
-    recordAbsence: () => navigation.navigate('RecordAbsence', { userId }),
-    addEntry: () => navigation.navigate('ManualEntryForm', { userId, venueId, date }),
   };
-  const options: Option<keyof typeof actions>[] = [
-    { value: 'reassign', icon: 'swap-horizontal', label: t('timeReview.board.reassign') },
-    { value: 'openSchedule', icon: 'calendar-outline', label: t('timeReview.board.openSchedule') },
-  ];
+  const options: Option<keyof typeof actions>[] = [];
+  if (!hasEnded) {
+    options.push({ value: 'reassign', icon: 'swap-horizontal', label: t('timeReview.board.reassign') });
+  }
+  if (canDecide && (hasEnded || shift.lateMinutes > 0)) {
+    options.push({ value: 'addEntry', icon: 'time-outline', label: t('timeReview.manual.title') });
+  }
   if (canDecide && !shift.hasDayOff) {
     options.push({
       value: 'recordAbsence',
@@ -47,9 +65,11 @@ export function ShiftActionsSheet({ shift, isOpen, onClose }: Props) {
       label: t('timeReview.board.recordAbsence'),
     });
   }
-  if (canDecide && shift.lateMinutes > 0) {
-    options.push({ value: 'addEntry', icon: 'time-outline', label: t('timeReview.manual.title') });
-  }
+  options.push({
+    value: 'openSchedule',
+    icon: 'calendar-outline',
+    label: t('timeReview.board.openSchedule'),
+  });
 
   return (
     <>
