@@ -32,20 +32,21 @@ func (s *Service) PublishWeek(ctx context.Context, actor access.Actor, request a
 		if err != nil {
 			return err
 		}
-		recipientIDs := slices.DeleteFunc(listAssigneeIDs(published...), func(userID uuid.UUID) bool { return userID == actor.UserID })
-		result = api.PublishWeekResult{PublishedCount: len(published), NotifiedCount: len(recipientIDs)}
+		if err := s.notifyWeekPublished(ctx, tx, actor, request.Week, published); err != nil {
+			return err
+		}
+		assigneeIDs := slices.DeleteFunc(listAssigneeIDs(published...), func(userID uuid.UUID) bool { return userID == actor.UserID })
+		eligibleUserIDs, err := s.notifyUnassignedShifts(ctx, tx, actor, drafts, assigneeIDs)
+		if err != nil {
+			return err
+		}
+		result = api.PublishWeekResult{PublishedCount: len(published), NotifiedCount: len(assigneeIDs) + len(eligibleUserIDs)}
 
 		err = audit.WriteRecord(ctx, tx, audit.Record{
 			OrgID: actor.OrgID, ActorID: &actor.UserID, EntityType: "scheduleWeek",
 			EntityID: fmt.Sprintf("%s_%s", request.VenueID, request.Week), Action: "publish", After: result, CreatedAt: s.Now(),
 		})
 		if err != nil {
-			return err
-		}
-		if err := s.notifyWeekPublished(ctx, tx, actor, request.Week, published); err != nil {
-			return err
-		}
-		if err := s.notifyUnassignedShifts(ctx, tx, actor, drafts, recipientIDs); err != nil {
 			return err
 		}
 		return s.announceScheduleChange(ctx, tx, request.VenueID, published...)

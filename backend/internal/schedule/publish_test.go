@@ -34,13 +34,26 @@ func TestPublishWeek_SeveralShiftsOfOneEmployee_SendsOneNotification(t *testing.
 	assert.Equal(t, []string{"schedulePublished"}, fixture.Staff.ListNotificationKinds())
 }
 
-func TestPublishWeek_OwnAndUnassignedShifts_PublishesWithoutNotifying(t *testing.T) {
+func TestPublishWeek_OwnAndStartedUnassignedShifts_PublishesWithoutNotifying(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()
 	createDraft(fixture, testkit.Object{"userId": fixture.Manager.ID})
 	createDraft(fixture, testkit.Object{"userId": nil})
 
 	assert.Equal(t, api.PublishWeekResult{PublishedCount: 2}, testkit.Decode[api.PublishWeekResult](publishWeek(fixture)))
+}
+
+func TestPublishWeek_AssignedAndUnassignedShifts_CountsEveryRecipientOnce(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	fixture.CreateUser("Ben Staff", api.RoleStaff, fixture.VenueID)
+	createDraft(fixture, nil)
+	fixture.InsertUnassignedShift(api.ShiftStatusDraft, fridayShiftStart, fridayShiftEnd)
+
+	result := testkit.Decode[api.PublishWeekResult](publishWeek(fixture))
+
+	assert.Equal(t, 2, result.NotifiedCount)
+	assert.Equal(t, 2, testkit.QueryValue[int](fixture.Server, `SELECT count(*) FROM notifications WHERE org_id = $1`, fixture.OrgID))
 }
 
 func TestPublishWeek_Repeated_PublishesNothing(t *testing.T) {

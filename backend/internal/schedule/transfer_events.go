@@ -102,7 +102,8 @@ func (s *Service) notifyClaimableChange(ctx context.Context, tx *postgres.Tx, ac
 		}
 	}
 	if before.UserID != nil && after.UserID == nil {
-		return s.notifyUnassignedShifts(ctx, tx, actor, []api.Shift{after}, listAssigneeIDs(before))
+		_, err := s.notifyUnassignedShifts(ctx, tx, actor, []api.Shift{after}, listAssigneeIDs(before))
+		return err
 	}
 	if transfer != nil || before.UserID == nil {
 		return s.announceClaimableChange(ctx, tx, actor.OrgID, before.VenueID)
@@ -110,20 +111,22 @@ func (s *Service) notifyClaimableChange(ctx context.Context, tx *postgres.Tx, ac
 	return nil
 }
 
-// notifyUnassignedShifts notifies everyone, except excludedUserIDs, who can claim one of shifts.
-// shifts belong to one venue and week; assigned and started ones are ignored.
-func (s *Service) notifyUnassignedShifts(ctx context.Context, tx *postgres.Tx, actor access.Actor, shifts []api.Shift, excludedUserIDs []uuid.UUID) error {
+// notifyUnassignedShifts notifies everyone who can claim one of shifts, except the actor and excludedUserIDs,
+// and returns the recipients. shifts belong to one venue and week; assigned and started ones are ignored.
+func (s *Service) notifyUnassignedShifts(ctx context.Context, tx *postgres.Tx, actor access.Actor, shifts []api.Shift, excludedUserIDs []uuid.UUID) ([]uuid.UUID, error) {
 	claimable := slices.DeleteFunc(slices.Clone(shifts), func(shift api.Shift) bool {
 		return shift.UserID != nil || !shift.StartAt.After(s.Now())
 	})
 	if len(claimable) == 0 {
-		return nil
+		return nil, nil
 	}
 	userIDs, err := listEligibleUserIDs(ctx, tx, actor.OrgID, claimable)
 	if err != nil {
-		return err
+		return nil, err
 	}
-	userIDs = slices.DeleteFunc(userIDs, func(userID uuid.UUID) bool { return slices.Contains(excludedUserIDs, userID) })
+	userIDs = slices.DeleteFunc(userIDs, func(userID uuid.UUID) bool {
+		return userID == actor.UserID || slices.Contains(excludedUserIDs, userID)
+	})
 	monday := claimable[0].Date.StartOfWeek()
 	err = s.notifications.NotifyUsers(ctx, tx, actor, userIDs, notification.Message{
 		Kind: "unassignedShiftsPublished", RefType: api.NotificationRefTypeScheduleWeek, RefID: monday.String(),
@@ -133,9 +136,9 @@ func (s *Service) notifyUnassignedShifts(ctx context.Context, tx *postgres.Tx, a
 		},
 	})
 	if err != nil {
-		return err
+		return nil, err
 	}
-	return s.announceClaimableChange(ctx, tx, actor.OrgID, claimable[0].VenueID)
+	return userIDs, s.announceClaimableChange(ctx, tx, actor.OrgID, claimable[0].VenueID)
 }
 
 // listEligibleUserIDs returns the employees who hold the position of, and have no conflict with,

@@ -113,6 +113,24 @@ test('leaves the publisher out of those who will be notified', async () => {
   expect(screen.getByText('Ben K. · 1')).toBeOnTheScreen();
 });
 
+test('says before publishing that open shifts are offered to staff', async () => {
+  await openBuilder({ items: [buildScheduleShift({ userId: undefined, userName: undefined })] });
+
+  await pressControl('button', 'Publish 1');
+
+  expect(await screen.findByText('Open shifts are offered to everyone who can take them.')).toBeOnTheScreen();
+});
+
+test('reports how many people a publication notified', async () => {
+  const { fakeApi } = await openBuilder({ items: [buildScheduleShift()] });
+  fakeApi.on('post', '/shifts/publish', () => ({ publishedCount: 1, notifiedCount: 3 }));
+  await pressControl('button', 'Publish 1');
+
+  await pressControl('button', 'Publish now');
+
+  expect(await screen.findByText('1 shift published · 3 people notified')).toBeOnTheScreen();
+});
+
 test('reports the shifts that a copy left open', async () => {
   const { fakeApi } = await openBuilder({ previousWeekShiftCount: 2 });
   fakeApi.on('post', '/shifts/copy', () => ({

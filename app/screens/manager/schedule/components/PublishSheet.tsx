@@ -45,11 +45,20 @@ export function PublishSheet({ isOpen, drafts, editor, onBlocked, onClose }: Pro
   const unlistedCount = recipients.length - MAX_LISTED_RECIPIENTS;
   const unassignedCount = drafts.filter((draft) => !draft.userId).length;
   const warningCount = drafts.filter((draft) => draft.warnings.length > 0).length;
+  const recipientSentences = [
+    recipients.length > 0 && t('builder.publish.recipients', { count: recipients.length }),
+    unassignedCount > 0 && t('builder.publish.unassignedRecipients'),
+  ];
 
   const publication = useMutation({
     mutationFn: editor.publishWeek,
-    onSuccess: ({ publishedCount }) => {
-      toast.showSuccess(t('builder.publish.done', { count: publishedCount }));
+    onSuccess: ({ publishedCount, notifiedCount }) => {
+      toast.showSuccess(
+        joinDetails(
+          t('builder.publish.done', { count: publishedCount }),
+          notifiedCount > 0 && t('builder.publish.notified', { count: notifiedCount }),
+        ),
+      );
       onClose();
     },
     onError: (error) => {
@@ -62,11 +71,7 @@ export function PublishSheet({ isOpen, drafts, editor, onBlocked, onClose }: Pro
     <ConfirmSheet
       isOpen={isOpen}
       title={t('builder.publish.title', { count: drafts.length })}
-      message={
-        recipients.length > 0
-          ? t('builder.publish.recipients', { count: recipients.length })
-          : t('builder.publish.noRecipients')
-      }
+      message={recipientSentences.filter(Boolean).join(' ') || t('builder.publish.noRecipients')}
       confirmLabel={t('builder.publish.confirm')}
       isLoading={publication.isPending}
       onConfirm={publication.mutate}
