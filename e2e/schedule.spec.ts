@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { Schemas } from '../app/api/types';
-import { addDays } from '../app/utils/date';
+import { addDays, getMonthStart, getWeekStart } from '../app/utils/date';
 import { callApi, expect, test, type Account } from './support/fixtures';
 import {
   createDrafts,
@@ -149,6 +149,45 @@ test('undo moves an edited draft back', async ({ openApp, organization }) => {
   await page.getByRole('radio', { name: 'Morning' }).click();
   await getButton(page, 'Save').click();
   await expect(getCell(page, staffName, 'Wednesday')).toHaveAccessibleName(/07:00 – 15:00/);
+
+  await getButton(page, 'Undo').click();
+
+  await expect(getCell(page, staffName, 'Monday')).toHaveAccessibleName(/18:00 – 02:00/);
+});
+
+/** Moves Monday's only shift of `rowName` to the 15th of the next month, and returns that date. */
+async function moveToNextMonth(page: Page, rowName: string) {
+  await getCell(page, rowName, 'Monday').click();
+  await getButton(page, 'Edit or move').click();
+  await getButton(page, 'Other date').click();
+  const calendar = page.getByRole('dialog', { name: 'Other date' });
+  await calendar.getByRole('button', { name: 'Next' }).click();
+  await calendar.getByRole('checkbox', { name: /^15 / }).click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Shift moved to')).toBeVisible();
+  return addDays(getMonthStart(getCurrentWeek(), 1), 14);
+}
+
+test('a published shift moves to another month', async ({ openApp, organization }) => {
+  await createDrafts(organization, [{}]);
+  await publishCurrentWeek(organization);
+  const page = await openApp(organization.accounts.manager);
+  await openBuilder(page);
+
+  const date = await moveToNextMonth(page, await getDisplayName(organization.accounts.staff));
+
+  expect((await readWeek(organization, getWeekStart(date))).items).toMatchObject([
+    { date, status: 'published' },
+  ]);
+});
+
+test('undo brings a draft back from another week', async ({ openApp, organization }) => {
+  await createDrafts(organization, [{}]);
+  const staffName = await getDisplayName(organization.accounts.staff);
+  const page = await openApp(organization.accounts.manager);
+  await openBuilder(page);
+  await moveToNextMonth(page, staffName);
+  await expect(getCell(page, staffName, 'Monday')).not.toHaveAccessibleName(/18:00 – 02:00/);
 
   await getButton(page, 'Undo').click();
 

@@ -6,7 +6,8 @@ import { isRefusal } from '../../../api/errors';
 import { invalidateTopics } from '../../../api/queryClient';
 import type { Schemas } from '../../../api/types';
 import { getScheduleWeekOptions } from '../../../hooks/useScheduleWeek';
-import { addShifts, getShiftKey, isDraft, type ScheduleWeek, type Shift } from './scheduleWeek';
+import { getWeekStart } from '../../../utils/date';
+import { addShifts, getShiftKey, isDraft, sortByStart, type ScheduleWeek, type Shift } from './scheduleWeek';
 import { toChanges, toCreateRequests, toFormValues } from './shiftForm';
 
 /** Undo covers drafts only: a change to a published shift has already been announced to its employee. */
@@ -77,10 +78,11 @@ export function createScheduleEditor({ queryClient, venueId, week, templates, ti
 
   async function sendUpdate(id: string, body: Schemas['UpdateShiftRequest']) {
     const updated = await api.patch('/shifts/{id}', { path: { id }, body });
-    updateCache((cached) => ({
-      ...cached,
-      items: cached.items.map((shift) => (shift.id === id ? updated : shift)),
-    }));
+    const isInWeek = getWeekStart(updated.date) === week;
+    updateCache((cached) => {
+      const otherShifts = cached.items.filter((shift) => shift.id !== id);
+      return { ...cached, items: isInWeek ? sortByStart([...otherShifts, updated]) : otherShifts };
+    });
   }
 
   async function sendUndoAutoFill(drafts: Shift[]) {
@@ -98,14 +100,20 @@ export function createScheduleEditor({ queryClient, venueId, week, templates, ti
     return requests.map((request) => ({ ...request, userId, clientId: getShiftKey(draft) }));
   }
 
-  async function applyUndoStep(step: UndoStep) {
+  async function sendRevert(previous: Shift) {
+    const [cachedDraft] = findDrafts([getShiftKey(previous)]);
+    // A draft that was moved to another week is not in this week's cache.
+    const current = cachedDraft ?? (await api.get('/shifts/{id}', { path: { id: previous.id } }));
+    if (!isDraft(current)) return;
+    const changes = toChanges(toFormValues(current, timeZone), toFormValues(previous, timeZone), templates);
+    await sendUpdate(current.id, { ...changes, version: current.version });
+  }
+
+  function applyUndoStep(step: UndoStep) {
     if (step.type === 'delete') return sendDelete(findDrafts(step.shiftKeys));
     if (step.type === 'recreate') return sendCreate(step.drafts.flatMap(toRecreateRequests));
     if (step.type === 'unassign') return sendUndoAutoFill(findDrafts(step.shiftKeys));
-    const [current] = findDrafts([getShiftKey(step.draft)]);
-    if (!current) return;
-    const changes = toChanges(toFormValues(current, timeZone), toFormValues(step.draft, timeZone), templates);
-    return sendUpdate(current.id, { ...changes, version: current.version });
+    return sendRevert(step.draft);
   }
 
   function createDrafts(requests: Schemas['CreateShiftRequest'][]) {

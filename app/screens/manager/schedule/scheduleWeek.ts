@@ -1,7 +1,7 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import type { Schemas } from '../../../api/types';
-import { addDays, countMinutes } from '../../../utils/date';
+import { addDays, countMinutes, listDates } from '../../../utils/date';
 
 export type Shift = Schemas['Shift'];
 export type ScheduleWeek = Schemas['ScheduleWeek'];
@@ -9,6 +9,11 @@ export type Employee = Schemas['ScheduleEmployee'];
 
 /** The version of an optimistic draft. Stored shifts start at 1. */
 const UNSAVED_VERSION = 0;
+
+/** `week` is a Monday's date. */
+export function listWeekDates(week: string) {
+  return listDates(week, addDays(week, 6));
+}
 
 /** Identifies a shift before it is stored, and again after undo has recreated it with a new id. */
 export function getShiftKey(shift: Shift) {
@@ -27,6 +32,10 @@ export function hasConflict(shift: Shift) {
   return shift.conflicts.length > 0;
 }
 
+export function sortByStart(shifts: Shift[]) {
+  return [...shifts].sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
+}
+
 /** Counts grid cells, so that two shifts that overlap each other on one date are one conflict. */
 export function countConflicts(shifts: Shift[]) {
   return new Set(shifts.filter(hasConflict).map((shift) => `${shift.userId} ${shift.date}`)).size;
@@ -42,7 +51,7 @@ export function addShifts(week: ScheduleWeek, shifts: Shift[]): ScheduleWeek {
     addedShifts.filter(matches).reduce((sum, shift) => sum + countMinutes(shift.startAt, shift.endAt), 0);
   return {
     ...week,
-    items: [...week.items, ...addedShifts].sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt)),
+    items: sortByStart([...week.items, ...addedShifts]),
     employees: week.employees.map((employee) => ({
       ...employee,
       plannedMinutes: employee.plannedMinutes + countAddedMinutes((shift) => shift.userId === employee.id),

@@ -19,11 +19,11 @@ interface Props {
   cellActions: CellActions;
   editor: ScheduleEditor;
   venueId: string;
-  dates: string[];
+  week: string;
   schedule: ScheduleWeek;
 }
 
-export function BuilderSheets({ state, sheets, cellActions, editor, venueId, dates, schedule }: Props) {
+export function BuilderSheets({ state, sheets, cellActions, editor, venueId, week, schedule }: Props) {
   const t = useTranslation();
   const { formatDate } = useFormatter();
   const { openSheet, cell, form } = state;
@@ -87,7 +87,7 @@ export function BuilderSheets({ state, sheets, cellActions, editor, venueId, dat
           request={form}
           editor={editor}
           venueId={venueId}
-          dates={dates}
+          week={week}
           employees={schedule.employees}
           onClose={sheets.closeSheet}
         />

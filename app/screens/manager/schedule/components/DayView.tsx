@@ -12,7 +12,7 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { joinDetails } from '../../../../utils/text';
 import { countHeadsByPosition, type ScheduleRow } from '../scheduleRows';
-import { getShiftKey, type Shift } from '../scheduleWeek';
+import { getShiftKey, sortByStart, type Shift } from '../scheduleWeek';
 import { describeAbsences, describePreferredHours, formatHours } from '../shiftText';
 import type { CellActions } from '../useCellActions';
 import { ShiftRow } from './ShiftRow';
@@ -32,9 +32,7 @@ export function DayView({ date, rows, cellActions, onPressShift, onShowWeek }: P
   const entries = rows.flatMap((row) =>
     row.cells.filter((cell) => cell.date === date).map((cell) => ({ row, cell })),
   );
-  const shifts = entries
-    .flatMap(({ cell }) => cell.shifts)
-    .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
+  const shifts = sortByStart(entries.flatMap(({ cell }) => cell.shifts));
   const unscheduledEntries = entries.flatMap(({ row, cell }) =>
     row.employee?.isSchedulable && cell.shifts.length === 0 ? [{ row, cell, employee: row.employee }] : [],
   );

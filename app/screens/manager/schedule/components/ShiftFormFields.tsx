@@ -1,32 +1,30 @@
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Columns } from '../../../../components/Columns';
-import { Field } from '../../../../components/Field';
 import { IconButton } from '../../../../components/IconButton';
 import { SelectField } from '../../../../components/SelectField';
 import { Text } from '../../../../components/Text';
 import { FormTextField } from '../../../../components/TextField';
 import { TimeField } from '../../../../components/TimeField';
 import { useProfile } from '../../../../context/ProfileContext';
-import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { joinDetails } from '../../../../utils/text';
 import { getDefaultPosition, UNASSIGNED_ROW_ID } from '../scheduleRows';
 import type { Employee } from '../scheduleWeek';
 import { countShiftMinutes, findTemplate, MAX_HEADCOUNT, type ShiftFormValues } from '../shiftForm';
 import { formatHours } from '../shiftText';
-import { DayLabel } from './DayLabel';
+import { ShiftDateField, ShiftDaysField } from './ShiftDaysField';
 import { TemplatePicker } from './TemplatePicker';
 
 interface Props {
   form: UseFormReturn<ShiftFormValues>;
-  dates: string[];
+  week: string;
   employees: Employee[];
   isEditing: boolean;
 }
 
-export function ShiftFormFields({ form, dates, employees, isEditing }: Props) {
+export function ShiftFormFields({ form, week, employees, isEditing }: Props) {
   const t = useTranslation();
   const { positions, shiftTemplates } = useProfile();
   const { control } = form;
@@ -70,14 +68,16 @@ export function ShiftFormFields({ form, dates, employees, isEditing }: Props) {
       {!isEditing && values.userId === UNASSIGNED_ROW_ID && (
         <HeadcountStepper value={values.headcount} onChange={(headcount) => setValues({ headcount })} />
       )}
-      <Field label={t(isEditing ? 'builder.form.day' : 'builder.form.days')} error={errors.dates?.message}>
-        <DayPicker
-          dates={dates}
+      {isEditing ? (
+        <ShiftDateField value={values.dates[0] ?? week} onChange={(date) => setValues({ dates: [date] })} />
+      ) : (
+        <ShiftDaysField
+          week={week}
           value={values.dates}
-          allowsSeveral={!isEditing}
-          onChange={(selectedDates) => setValues({ dates: selectedDates })}
+          error={errors.dates?.message}
+          onChange={(dates) => setValues({ dates })}
         />
-      </Field>
+      )}
       <TemplatePicker
         role="radio"
         selectedId={findTemplate(values, shiftTemplates)?.id}
@@ -103,40 +103,6 @@ export function ShiftFormFields({ form, dates, employees, isEditing }: Props) {
       </Columns>
       <FormTextField control={control} name="note" label={t('builder.form.note')} />
     </>
-  );
-}
-
-interface DayPickerProps {
-  dates: string[];
-  value: string[];
-  allowsSeveral: boolean;
-  onChange: (dates: string[]) => void;
-}
-
-function DayPicker({ dates, value, allowsSeveral, onChange }: DayPickerProps) {
-  const { formatDate } = useFormatter();
-
-  function toggleDate(date: string) {
-    if (!allowsSeveral) onChange([date]);
-    else if (value.includes(date)) onChange(value.filter((other) => other !== date));
-    else onChange([...value, date]);
-  }
-
-  return (
-    <View className="flex-row rounded-xl bg-background p-px">
-      {dates.map((date) => (
-        <Pressable
-          key={date}
-          role={allowsSeveral ? 'checkbox' : 'radio'}
-          aria-label={formatDate(date, 'long')}
-          aria-checked={value.includes(date)}
-          onPress={() => toggleDate(date)}
-          className="min-h-control flex-1 p-0.5 active:opacity-60"
-        >
-          <DayLabel date={date} isSelected={value.includes(date)} />
-        </Pressable>
-      ))}
-    </View>
   );
 }
 

@@ -10,6 +10,7 @@ import { Button } from '../../../../components/Button';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { Sheet } from '../../../../components/Sheet';
 import { useProfile } from '../../../../context/ProfileContext';
+import { useFormatter } from '../../../../hooks/useFormatter';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { useToast } from '../../../../hooks/useToast';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -31,16 +32,17 @@ interface Props {
   request: FormRequest;
   editor: ScheduleEditor;
   venueId: string;
-  dates: string[];
+  week: string;
   employees: Employee[];
   onClose: () => void;
 }
 
 /** Adds shifts on several days at once, or edits one. Give it a new `key` for each `request`. */
-export function ShiftFormSheet({ isOpen, request, editor, venueId, dates, employees, onClose }: Props) {
+export function ShiftFormSheet({ isOpen, request, editor, venueId, week, employees, onClose }: Props) {
   const { initialValues, shift } = request;
   const t = useTranslation();
   const toast = useToast();
+  const { formatDate } = useFormatter();
   const { shiftTemplates } = useProfile();
   const form = useForm<ShiftFormValues>({
     resolver: zodResolver(createShiftFormSchema(t)),
@@ -69,13 +71,18 @@ export function ShiftFormSheet({ isOpen, request, editor, venueId, dates, employ
   }
 
   async function updateShift(before: Shift, values: ShiftFormValues) {
+    const changes = toChanges(initialValues, values, shiftTemplates);
     try {
-      await editor.updateShift(before, toChanges(initialValues, values, shiftTemplates));
+      await editor.updateShift(before, changes);
     } catch (error) {
       if (hasErrorCode(error, 'stale_version')) setNewerShift(error.details as Shift);
       throw error;
     }
-    toast.showSuccess(t('builder.form.saved'));
+    toast.showSuccess(
+      changes.date
+        ? t('builder.form.moved', { date: formatDate(changes.date, 'short') })
+        : t('builder.form.saved'),
+    );
   }
 
   const { submit, isSubmitting, errorMessage } = useSubmit(form, async (values) => {
@@ -105,7 +112,7 @@ export function ShiftFormSheet({ isOpen, request, editor, venueId, dates, employ
           </>
         }
       >
-        <ShiftFormFields form={form} dates={dates} employees={employees} isEditing={shift !== undefined} />
+        <ShiftFormFields form={form} week={week} employees={employees} isEditing={shift !== undefined} />
         {shift?.status === 'published' && !errorMessage && (
           <Banner tone="primary" message={t('builder.form.publishedNotice')} />
         )}

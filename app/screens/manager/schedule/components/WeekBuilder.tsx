@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import type { Schemas } from '../../../../api/types';
 import { useToast } from '../../../../hooks/useToast';
 import { useTranslation } from '../../../../i18n/useTranslation';
-import { addDays, listDates } from '../../../../utils/date';
 import { buildRows, UNASSIGNED_ROW_ID } from '../scheduleRows';
-import { countConflicts, isDraft, type ScheduleWeek } from '../scheduleWeek';
+import { countConflicts, isDraft, listWeekDates, type ScheduleWeek } from '../scheduleWeek';
 import { describeCopyExceptions } from '../shiftText';
 import { useBuilderSheets } from '../useBuilderSheets';
 import { useCellActions } from '../useCellActions';
@@ -38,7 +37,7 @@ export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) 
   const { editor, schedule, canUndo } = useScheduleEditor(venue.id, week, storedWeek);
   const [sheetState, sheets] = useBuilderSheets();
   const cellActions = useCellActions(venue, editor, sheets, settings);
-  const dates = useMemo(() => listDates(week, addDays(week, 6)), [week]);
+  const dates = useMemo(() => listWeekDates(week), [week]);
   const rows = useMemo(
     () => buildRows(schedule, dates, settings.positionId),
     [schedule, dates, settings.positionId],
@@ -126,7 +125,7 @@ export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) 
         cellActions={cellActions}
         editor={editor}
         venueId={venue.id}
-        dates={dates}
+        week={week}
         schedule={schedule}
       />
     </View>
