@@ -174,6 +174,27 @@ test('adds several open shifts on several days from one sheet', async () => {
   expect(week.items.filter((shift) => !shift.userId)).toHaveLength(6);
 });
 
+test('proposes the week’s most common position for an open shift', async () => {
+  await openBuilder({ items: [buildScheduleShift({ positionId: 'position-2' })] });
+
+  await pressControl('button', /^Open shifts, Friday/);
+
+  expect(await screen.findByRole('button', { name: 'Position: Waiter' })).toBeOnTheScreen();
+});
+
+test('proposes the position of the last open shift for the next one', async () => {
+  await openBuilder({ items: [buildScheduleShift()] });
+  await pressControl('button', /^Open shifts, Friday/);
+  await pressControl('button', 'Position: Bartender');
+  fireEvent.press(await screen.findByText('Waiter'));
+  await pressControl('button', 'Add 1 shift');
+  await screen.findByText('1 draft added');
+
+  await pressControl('button', /^Open shifts, Saturday/);
+
+  expect(await screen.findByRole('button', { name: 'Position: Waiter' })).toBeOnTheScreen();
+});
+
 test('keeps the input after a stale write, and saves it on top of the newer version', async () => {
   const { fakeApi } = await openBuilder({ items: [buildScheduleShift()] });
   const details = buildScheduleShift({ version: 2 });

@@ -1,8 +1,5 @@
-import { buildProfile } from '../../../../dev/fake-api/account';
 import { buildEmployee, buildScheduleShift } from '../../../../dev/fake-api/schedule';
-import { buildRows, countHeadsByPosition, getDefaultPosition, UNASSIGNED_ROW_ID } from './scheduleRows';
-
-const { positions } = buildProfile();
+import { buildRows, countHeadsByPosition, UNASSIGNED_ROW_ID } from './scheduleRows';
 
 test('a position filter keeps employees who hold the position or work it this week', () => {
   const week = {
@@ -25,11 +22,4 @@ test('headcount counts a split shift once and an unassigned shift not at all', (
   const shifts = [buildScheduleShift(), buildScheduleShift(), buildScheduleShift({ userId: undefined })];
 
   expect(countHeadsByPosition(shifts)).toEqual([{ positionName: 'Bartender', headcount: 1 }]);
-});
-
-test.each([
-  { positionIds: ['position-1', 'position-2'], expected: 'Waiter' },
-  { positionIds: ['position-1'], expected: 'Bartender' },
-])('with a Waiter filter, a holder of $positionIds defaults to $expected', ({ positionIds, expected }) => {
-  expect(getDefaultPosition(positions, buildEmployee({ positionIds }), 'position-2')?.name).toBe(expected);
 });

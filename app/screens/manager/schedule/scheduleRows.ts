@@ -68,14 +68,3 @@ export function countHeadsByPosition(shifts: Shift[]) {
     .map(([positionName, userIds]) => ({ positionName, headcount: userIds.size }))
     .sort((a, b) => a.positionName.localeCompare(b.positionName));
 }
-
-/** Returns `preferredId` if the employee holds it, otherwise their usual position, otherwise the first one. */
-export function getDefaultPosition(
-  positions: Schemas['Position'][],
-  employee: Employee | undefined,
-  preferredId?: string,
-) {
-  const isPreferredHeld = preferredId !== undefined && (employee?.positionIds.includes(preferredId) ?? true);
-  const positionId = isPreferredHeld ? preferredId : employee?.positionIds[0];
-  return positions.find((position) => position.id === positionId) ?? positions[0];
-}

@@ -5,8 +5,9 @@ import { useMemo } from 'react';
 import type { Schemas } from '../../../api/types';
 import { useProfile } from '../../../context/ProfileContext';
 import { useToast } from '../../../hooks/useToast';
+import { getEmployeePosition } from './defaultPosition';
 import type { ScheduleEditor } from './scheduleEditor';
-import { getDefaultPosition, type ScheduleCell, type ScheduleRow } from './scheduleRows';
+import type { ScheduleCell, ScheduleRow } from './scheduleRows';
 import { buildOptimisticDraft } from './scheduleWeek';
 import type { SheetActions } from './useBuilderSheets';
 import type { ViewSettings } from './useViewSettings';
@@ -18,7 +19,7 @@ export function useCellActions(
   venue: Schemas['Venue'],
   editor: ScheduleEditor,
   sheets: SheetActions,
-  { template, positionId }: ViewSettings,
+  { template, positionFilterId }: ViewSettings,
 ) {
   const { positions, shiftTemplates, organization } = useProfile();
   const toast = useToast();
@@ -27,6 +28,7 @@ export function useCellActions(
     /** Opens the form for new shifts. Without `row`, the employee is still to be chosen. */
     function openNewShiftForm(row?: Pick<ScheduleRow, 'id' | 'employee'>, date?: string) {
       const times = template ?? shiftTemplates[0];
+      const position = row?.employee && getEmployeePosition(positions, row.employee, positionFilterId);
       sheets.openForm({
         initialValues: {
           userId: row?.id ?? '',
@@ -34,7 +36,7 @@ export function useCellActions(
           dates: date ? [date] : [],
           startTime: times?.start ?? '09:00',
           endTime: times?.end ?? '17:00',
-          positionId: getDefaultPosition(positions, row?.employee, positionId)?.id ?? '',
+          positionId: position?.id ?? positionFilterId ?? '',
           note: '',
         },
       });
@@ -50,7 +52,7 @@ export function useCellActions(
     /** Adds a shift from the selected template. If there is none, or the cell already has it, opens the cell. */
     function pressCell(row: ScheduleRow, cell: ScheduleCell) {
       const { employee } = row;
-      const position = getDefaultPosition(positions, employee, positionId);
+      const position = employee && getEmployeePosition(positions, employee, positionFilterId);
       const isTemplatePresent = cell.shifts.some((shift) => shift.templateId === template?.id);
       if (!template || isTemplatePresent || !employee?.isSchedulable || !position) return openCell(row, cell);
 
@@ -69,5 +71,15 @@ export function useCellActions(
     }
 
     return { openNewShiftForm, openCell, pressCell };
-  }, [venue, editor, sheets, template, positionId, positions, shiftTemplates, organization.timezone, toast]);
+  }, [
+    venue,
+    editor,
+    sheets,
+    template,
+    positionFilterId,
+    positions,
+    shiftTemplates,
+    organization.timezone,
+    toast,
+  ]);
 }

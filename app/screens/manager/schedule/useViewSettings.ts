@@ -13,11 +13,21 @@ export function useViewSettings() {
   const today = useToday();
   const hasLargeText = useHasLargeText();
   const [templateId, setTemplateId] = useState<string>();
-  const [positionId, setPositionId] = useState<string>();
+  const [positionFilterId, setPositionFilterId] = useState<string>();
+  const [lastUnassignedPositionId, setLastUnassignedPositionId] = useState<string>();
   // 0 is Monday; undefined shows the whole week.
   const [dayIndex, setDayIndex] = useState(
     hasLargeText ? countDays(getWeekStart(today), today) - 1 : undefined,
   );
   const template = shiftTemplates.find(({ id }) => id === templateId);
-  return { template, setTemplateId, positionId, setPositionId, dayIndex, setDayIndex };
+  return {
+    template,
+    setTemplateId,
+    positionFilterId,
+    setPositionFilterId,
+    lastUnassignedPositionId,
+    setLastUnassignedPositionId,
+    dayIndex,
+    setDayIndex,
+  };
 }

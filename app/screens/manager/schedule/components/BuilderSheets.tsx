@@ -7,6 +7,7 @@ import { UNASSIGNED_ROW_ID } from '../scheduleRows';
 import { getShiftKey, hasConflict, isDraft, type ScheduleWeek } from '../scheduleWeek';
 import type { SheetActions, SheetState } from '../useBuilderSheets';
 import type { CellActions } from '../useCellActions';
+import type { ViewSettings } from '../useViewSettings';
 import { PublishSheet } from './PublishSheet';
 import { ReassignShiftSheet } from './ReassignShiftSheet';
 import { ShiftActionsSheet } from './ShiftActionsSheet';
@@ -21,9 +22,19 @@ interface Props {
   venueId: string;
   week: string;
   schedule: ScheduleWeek;
+  settings: ViewSettings;
 }
 
-export function BuilderSheets({ state, sheets, cellActions, editor, venueId, week, schedule }: Props) {
+export function BuilderSheets({
+  state,
+  sheets,
+  cellActions,
+  editor,
+  venueId,
+  week,
+  schedule,
+  settings,
+}: Props) {
   const t = useTranslation();
   const { formatDate } = useFormatter();
   const { openSheet, cell, form } = state;
@@ -88,7 +99,8 @@ export function BuilderSheets({ state, sheets, cellActions, editor, venueId, wee
           editor={editor}
           venueId={venueId}
           week={week}
-          employees={schedule.employees}
+          schedule={schedule}
+          settings={settings}
           onClose={sheets.closeSheet}
         />
       )}

@@ -20,7 +20,7 @@ export function DayHeader({ dates, settings }: { dates: string[]; settings: View
   const today = useToday();
   return (
     <View className="flex-row border-b border-border bg-surface">
-      <PositionFilter positionId={settings.positionId} onChange={settings.setPositionId} />
+      <PositionFilter positionId={settings.positionFilterId} onChange={settings.setPositionFilterId} />
       <View role="tablist" className="flex-1 flex-row">
         {dates.map((date, dayIndex) => {
           const isSelected = dayIndex === settings.dayIndex;

@@ -10,7 +10,8 @@ import { TimeField } from '../../../../components/TimeField';
 import { useProfile } from '../../../../context/ProfileContext';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { joinDetails } from '../../../../utils/text';
-import { getDefaultPosition, UNASSIGNED_ROW_ID } from '../scheduleRows';
+import { getEmployeePosition } from '../defaultPosition';
+import { UNASSIGNED_ROW_ID } from '../scheduleRows';
 import type { Employee } from '../scheduleWeek';
 import { countShiftMinutes, findTemplate, MAX_HEADCOUNT, type ShiftFormValues } from '../shiftForm';
 import { formatHours } from '../shiftText';
@@ -21,10 +22,11 @@ interface Props {
   form: UseFormReturn<ShiftFormValues>;
   week: string;
   employees: Employee[];
+  positionFilterId: string | undefined;
   isEditing: boolean;
 }
 
-export function ShiftFormFields({ form, week, employees, isEditing }: Props) {
+export function ShiftFormFields({ form, week, employees, positionFilterId, isEditing }: Props) {
   const t = useTranslation();
   const { positions, shiftTemplates } = useProfile();
   const { control } = form;
@@ -43,7 +45,8 @@ export function ShiftFormFields({ form, week, employees, isEditing }: Props) {
   function selectEmployee(userId: string) {
     const employee = employees.find(({ id }) => id === userId);
     // The position of an existing shift is what needs covering, whoever takes it.
-    const position = employee && !isEditing ? getDefaultPosition(positions, employee) : undefined;
+    const position =
+      employee && !isEditing ? getEmployeePosition(positions, employee, positionFilterId) : undefined;
     setValues({ userId, positionId: position?.id ?? values.positionId });
   }
 

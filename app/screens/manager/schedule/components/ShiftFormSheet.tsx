@@ -14,8 +14,10 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { useToast } from '../../../../hooks/useToast';
 import { useTranslation } from '../../../../i18n/useTranslation';
+import { findMostCommonPositionId } from '../defaultPosition';
 import type { ScheduleEditor } from '../scheduleEditor';
-import type { Employee, Shift } from '../scheduleWeek';
+import { UNASSIGNED_ROW_ID } from '../scheduleRows';
+import type { ScheduleWeek, Shift } from '../scheduleWeek';
 import {
   countNewShifts,
   createShiftFormSchema,
@@ -24,6 +26,7 @@ import {
   type ShiftFormValues,
 } from '../shiftForm';
 import type { FormRequest } from '../useBuilderSheets';
+import type { ViewSettings } from '../useViewSettings';
 import { ShiftFormFields } from './ShiftFormFields';
 import { ShiftRow } from './ShiftRow';
 
@@ -33,20 +36,31 @@ interface Props {
   editor: ScheduleEditor;
   venueId: string;
   week: string;
-  employees: Employee[];
+  schedule: ScheduleWeek;
+  settings: ViewSettings;
   onClose: () => void;
 }
 
 /** Adds shifts on several days at once, or edits one. Give it a new `key` for each `request`. */
-export function ShiftFormSheet({ isOpen, request, editor, venueId, week, employees, onClose }: Props) {
+export function ShiftFormSheet({
+  isOpen,
+  request,
+  editor,
+  venueId,
+  week,
+  schedule,
+  settings,
+  onClose,
+}: Props) {
   const { initialValues, shift } = request;
   const t = useTranslation();
   const toast = useToast();
   const { formatDate } = useFormatter();
   const { shiftTemplates } = useProfile();
+  const defaultPositionId = settings.lastUnassignedPositionId ?? findMostCommonPositionId(schedule) ?? '';
   const form = useForm<ShiftFormValues>({
     resolver: zodResolver(createShiftFormSchema(t)),
-    defaultValues: initialValues,
+    defaultValues: { ...initialValues, positionId: initialValues.positionId || defaultPositionId },
   });
   const [userId, headcount, selectedDates] = useWatch({
     control: form.control,
@@ -67,6 +81,7 @@ export function ShiftFormSheet({ isOpen, request, editor, venueId, week, employe
       return { ...item, clientId };
     });
     await editor.createDrafts(requests);
+    if (values.userId === UNASSIGNED_ROW_ID) settings.setLastUnassignedPositionId(values.positionId);
     toast.showSuccess(t('builder.form.added', { count: requests.length }));
   }
 
@@ -112,7 +127,13 @@ export function ShiftFormSheet({ isOpen, request, editor, venueId, week, employe
           </>
         }
       >
-        <ShiftFormFields form={form} week={week} employees={employees} isEditing={shift !== undefined} />
+        <ShiftFormFields
+          form={form}
+          week={week}
+          employees={schedule.employees}
+          positionFilterId={settings.positionFilterId}
+          isEditing={shift !== undefined}
+        />
         {shift?.status === 'published' && !errorMessage && (
           <Banner tone="primary" message={t('builder.form.publishedNotice')} />
         )}

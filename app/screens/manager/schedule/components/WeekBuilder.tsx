@@ -39,8 +39,8 @@ export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) 
   const cellActions = useCellActions(venue, editor, sheets, settings);
   const dates = useMemo(() => listWeekDates(week), [week]);
   const rows = useMemo(
-    () => buildRows(schedule, dates, settings.positionId),
-    [schedule, dates, settings.positionId],
+    () => buildRows(schedule, dates, settings.positionFilterId),
+    [schedule, dates, settings.positionFilterId],
   );
   const selectedDate = settings.dayIndex === undefined ? undefined : dates[settings.dayIndex];
   const drafts = schedule.items.filter(isDraft);
@@ -127,6 +127,7 @@ export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) 
         venueId={venue.id}
         week={week}
         schedule={schedule}
+        settings={settings}
       />
     </View>
   );
