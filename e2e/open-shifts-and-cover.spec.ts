@@ -76,6 +76,20 @@ test('an offered shift moves to the colleague only after a manager approves', as
   expect(await callApi(manager, 'GET', `/shifts/${shift.id}`)).toMatchObject({ userId: newStaff.id });
 });
 
+test('a rejected claim opens from the decided requests', async ({ openApp, organization }) => {
+  const { manager, staff, newStaff } = organization.accounts;
+  const shift = await publishWaiterShift(organization, { date: getNextWeekDate(4), userId: staff.id });
+  await callApi(staff, 'POST', '/shift-transfers', { shiftId: shift.id });
+  await callApi(newStaff, 'POST', `/shifts/${shift.id}/claim`, { version: shift.version });
+  const page = await openApp(manager);
+  await openRequestsInbox(page);
+  await confirmAction(page, 'Reject');
+
+  await page.getByRole('button', { name: /Cover for Ana R\..*Rejected/ }).click();
+
+  await expect(page.getByText('Rejected by Marta Nowak')).toBeVisible();
+});
+
 test('an offer expires when its shift is cancelled', async ({ openApp, organization }) => {
   const { manager, staff } = organization.accounts;
   const shift = await publishWaiterShift(organization, { date: getNextWeekDate(4), userId: staff.id });

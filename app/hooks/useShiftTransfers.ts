@@ -5,7 +5,7 @@ import type { Schemas } from '../api/types';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
-const activeStatuses: Schemas['ShiftTransferStatus'][] = ['offered', 'pending'];
+export const ACTIVE_TRANSFER_STATUSES: Schemas['ShiftTransferStatus'][] = ['offered', 'pending'];
 
 /** Reads the upcoming unassigned and offered shifts that the user can work. */
 export function useClaimableShifts() {
@@ -25,14 +25,14 @@ export function useOwnTransferHistory() {
 /** Reads the user's offers and claims that wait for a colleague or a manager. */
 export function useOwnActiveTransfers() {
   return usePagedQuery(['schedule', 'own', 'activeTransfers'], (cursor) =>
-    api.get('/me/shift-transfers', { query: { status: activeStatuses, cursor } }),
+    api.get('/me/shift-transfers', { query: { status: ACTIVE_TRANSFER_STATUSES, cursor } }),
   );
 }
 
-/** Reads the offered and pending transfers at a managed venue, or at all of them if `venueId` is undefined. */
-export function useVenueActiveTransfers(venueId: string | undefined) {
-  return usePagedQuery(['schedule', 'venueTransfers', venueId], (cursor) =>
-    api.get('/shift-transfers', { query: { venueId, status: activeStatuses, cursor } }),
+/** Reads the transfers at a managed venue, or at all of them if `venueId` is undefined. */
+export function useVenueTransfers(venueId: string | undefined, status: Schemas['ShiftTransferStatus'][]) {
+  return usePagedQuery(['schedule', 'venueTransfers', venueId, status], (cursor) =>
+    api.get('/shift-transfers', { query: { venueId, status, cursor } }),
   );
 }
 

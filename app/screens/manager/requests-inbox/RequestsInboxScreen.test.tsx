@@ -22,6 +22,12 @@ async function startInboxApi(...pendingDayOffs: Schemas['DayOff'][]) {
   return fakeApi;
 }
 
+function servePendingTransfer(fakeApi: FakeApi, transfer: Schemas['ShiftTransfer']) {
+  fakeApi.on('get', '/shift-transfers', ({ query }) => ({
+    items: query.status === 'pending' ? [transfer] : [],
+  }));
+}
+
 async function openInbox(fakeApi: FakeApi) {
   await renderApp(fakeApi);
   await navigateTo('Tabs', { screen: 'Inbox', params: { section: 'requests' } });
@@ -69,7 +75,7 @@ test('shows the reason when another manager decided first', async () => {
 
 test('shows the overtime that a transfer adds', async () => {
   const fakeApi = await startInboxApi();
-  fakeApi.on('get', '/shift-transfers', () => ({ items: [buildShiftTransfer({ impact: transferImpact })] }));
+  servePendingTransfer(fakeApi, buildShiftTransfer({ impact: transferImpact }));
 
   await openInbox(fakeApi);
 
@@ -80,8 +86,7 @@ test('shows the overtime that a transfer adds', async () => {
 
 test('disables approval of a transfer whose claimant has a conflict', async () => {
   const fakeApi = await startInboxApi();
-  const transfer = buildShiftTransfer({ impact: { ...transferImpact, hasConflict: true } });
-  fakeApi.on('get', '/shift-transfers', () => ({ items: [transfer] }));
+  servePendingTransfer(fakeApi, buildShiftTransfer({ impact: { ...transferImpact, hasConflict: true } }));
 
   await openInbox(fakeApi);
 
@@ -95,4 +100,47 @@ test('shows an error instead of an empty inbox if one list fails', async () => {
   await openInbox(fakeApi);
 
   expect(await screen.findByText('List failure.')).toBeOnTheScreen();
+});
+
+/** Serves one page of decided requests of each kind. */
+async function startDecidedApi(dayOffs: Schemas['DayOffList'], transfers: Schemas['ShiftTransferList']) {
+  const fakeApi = await startInboxApi();
+  fakeApi.on('get', '/day-offs', ({ query }) => {
+    if (query.status === 'pending') return { items: [] };
+    return query.cursor ? new Promise(() => undefined) : dayOffs;
+  });
+  fakeApi.on('get', '/shift-transfers', ({ query }) =>
+    query.status === 'pending' ? { items: [] } : transfers,
+  );
+  return fakeApi;
+}
+
+const decidedDayOff = buildDayOff({ status: 'approved', createdAt: '2026-10-14T10:00:00Z' });
+const decidedTransfers = [
+  buildShiftTransfer({ status: 'rejected', createdAt: '2026-10-15T10:00:00Z' }),
+  buildShiftTransfer({
+    id: 'transfer-2',
+    toUserName: 'Gia Lombardi',
+    status: 'approved',
+    createdAt: '2026-10-13T10:00:00Z',
+  }),
+];
+
+async function findDecidedNames() {
+  const titles = await screen.findAllByText(/^(Ana Ruiz|Eva Moreau|Gia Lombardi)$/);
+  return titles.map((title) => title.props.children);
+}
+
+test('lists decided days off and shift changes together, newest first', async () => {
+  await openInbox(await startDecidedApi({ items: [decidedDayOff] }, { items: decidedTransfers }));
+
+  expect(await findDecidedNames()).toEqual(['Eva Moreau', 'Ana Ruiz', 'Gia Lombardi']);
+});
+
+test('omits shift changes that are older than the loaded pages of days off', async () => {
+  await openInbox(
+    await startDecidedApi({ items: [decidedDayOff], nextCursor: 'page-2' }, { items: decidedTransfers }),
+  );
+
+  expect(await findDecidedNames()).toEqual(['Eva Moreau', 'Ana Ruiz']);
 });

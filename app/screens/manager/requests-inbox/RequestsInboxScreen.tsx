@@ -7,14 +7,15 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { useVenueDayOffs } from '../../../hooks/useDayOffs';
 import { useVenueFilter } from '../../../hooks/useSelectedVenue';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { InboxHeader } from '../inbox/InboxHeader';
 import { ActiveTransferCard } from './components/ActiveTransferCard';
 import { DecidedDayOffRow } from './components/DecidedDayOffRow';
+import { DecidedTransferRow } from './components/DecidedTransferRow';
 import { PendingCorrections } from './components/PendingCorrections';
 import { PendingDayOffCard } from './components/PendingDayOffCard';
+import { useDecidedRequests } from './useDecidedRequests';
 import { useOpenRequests } from './useOpenRequests';
 
 export function RequestsInboxScreen() {
@@ -22,7 +23,7 @@ export function RequestsInboxScreen() {
   const navigation = useNavigation();
   const venueId = useVenueFilter();
   const openRequests = useOpenRequests(venueId);
-  const decidedQuery = useVenueDayOffs(venueId, ['approved', 'rejected', 'cancelled']);
+  const decidedQuery = useDecidedRequests(venueId);
 
   const refetchAll = () => Promise.all([openRequests.refetch(), decidedQuery.refetch()]);
 
@@ -75,7 +76,9 @@ export function RequestsInboxScreen() {
         <PagedList
           query={decidedQuery}
           header={openRequestsView}
-          renderItem={({ item }) => <DecidedDayOffRow dayOff={item} />}
+          renderItem={({ item }) =>
+            'shift' in item ? <DecidedTransferRow transfer={item} /> : <DecidedDayOffRow dayOff={item} />
+          }
           empty={null}
         />
       ) : (

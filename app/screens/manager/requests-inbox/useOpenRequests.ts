@@ -1,7 +1,7 @@
 import type { Schemas } from '../../../api/types';
 import { usePendingCorrectionRequests } from '../../../hooks/useCorrectionRequests';
 import { useVenueDayOffs } from '../../../hooks/useDayOffs';
-import { useVenueActiveTransfers } from '../../../hooks/useShiftTransfers';
+import { ACTIVE_TRANSFER_STATUSES, useVenueTransfers } from '../../../hooks/useShiftTransfers';
 
 function sortBySoonest(dayOffs: Schemas['DayOff'][]) {
   return [...dayOffs].sort((a, b) => a.from.localeCompare(b.from));
@@ -10,7 +10,7 @@ function sortBySoonest(dayOffs: Schemas['DayOff'][]) {
 /** Reads the three kinds of open request as one query, so that a failure of any of them is shown. */
 export function useOpenRequests(venueId: string | undefined) {
   const dayOffs = useVenueDayOffs(venueId, ['pending']);
-  const transfers = useVenueActiveTransfers(venueId);
+  const transfers = useVenueTransfers(venueId, ACTIVE_TRANSFER_STATUSES);
   const corrections = usePendingCorrectionRequests(venueId);
   const queries = [dayOffs, transfers, corrections];
   const incompleteQueries = queries.filter((query) => query.hasNextPage);

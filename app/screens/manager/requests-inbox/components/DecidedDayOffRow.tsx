@@ -15,13 +15,14 @@ export function DecidedDayOffRow({ dayOff }: { dayOff: Schemas['DayOff'] }) {
   const today = useToday();
   const navigation = useNavigation();
   const { formatDateRange } = useFormatter();
+  const typeLabel = t(`daysOff.type.${dayOff.type}`);
   const conflictCount = dayOff.impact?.shifts.filter((shift) => shift.date >= today).length ?? 0;
   return (
     <ListCard>
       <ListRow
         leading={<Avatar name={dayOff.userName} />}
         title={dayOff.userName}
-        subtitle={formatDateRange(dayOff.from, dayOff.to)}
+        subtitle={`${typeLabel}\n${formatDateRange(dayOff.from, dayOff.to)}`}
         trailing={<RequestStatusBadge status={dayOff.status} />}
         onPress={() => navigation.navigate('DayOffDetail', { dayOffId: dayOff.id })}
       >

@@ -13,9 +13,10 @@ import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { getShiftAppearance } from '../../../../theme/shiftAppearance';
-import { abbreviateName, joinDetails } from '../../../../utils/text';
+import { joinDetails } from '../../../../utils/text';
 import { ShiftDetails } from '../../../staff/shift-detail/components/ShiftDetails';
 import { useRequestText } from '../../request-parts/useRequestText';
+import { describeShiftSource } from '../transferText';
 import { ClaimAction } from './ClaimAction';
 
 /** The shifts that the user can pick up, and the sheet that claims one. */
@@ -33,12 +34,6 @@ export function ClaimableShifts({ items }: { items: Schemas['ClaimableShift'][] 
     setIsSheetOpen(true);
   }
 
-  function formatSource({ offeredByName }: Schemas['ClaimableShift']) {
-    return offeredByName
-      ? t('shiftTransfers.coverFor', { name: abbreviateName(offeredByName) })
-      : t('shiftTransfers.unassigned');
-  }
-
   return (
     <>
       {items.length > 0 && (
@@ -54,7 +49,7 @@ export function ClaimableShifts({ items }: { items: Schemas['ClaimableShift'][] 
                 onPress={() => openSheet(claimable)}
               >
                 <Text variant="captionStrong" color="primary">
-                  {formatSource(claimable)}
+                  {describeShiftSource(claimable.offeredByName, t)}
                 </Text>
               </ListRow>
             ))}
@@ -68,7 +63,7 @@ export function ClaimableShifts({ items }: { items: Schemas['ClaimableShift'][] 
             <View className="-mx-4 -my-2">
               <ListRow
                 leading={<Avatar name={selected.offeredByName} size={48} />}
-                title={formatSource(selected)}
+                title={describeShiftSource(selected.offeredByName, t)}
               >
                 <Quote text={selected.offerNote} />
               </ListRow>
