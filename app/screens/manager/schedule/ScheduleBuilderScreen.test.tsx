@@ -161,6 +161,15 @@ test('opens on the day view at a large font scale', async () => {
   expect(screen.getByText('Not scheduled')).toBeOnTheScreen();
 });
 
+test('adds a shift from the day view’s templates at a large font scale', async () => {
+  await openBuilder({}, 2);
+  await pressControl('checkbox', 'Evening');
+
+  await pressControl('button', /Ben Keller/);
+
+  expect(await screen.findByText('18:00 – 02:00 · Bartender')).toBeOnTheScreen();
+});
+
 test('adds several open shifts on several days from one sheet', async () => {
   const { week } = await openBuilder();
   await pressControl('button', /^Open shifts, Friday/);

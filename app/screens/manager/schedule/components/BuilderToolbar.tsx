@@ -3,19 +3,14 @@ import { View } from 'react-native';
 
 import { Button } from '../../../../components/Button';
 import { IconButton } from '../../../../components/IconButton';
-import { Text } from '../../../../components/Text';
-import { useHasLargeText, useIsShortWindow } from '../../../../hooks/useScreenLayout';
 import { useTranslation } from '../../../../i18n/useTranslation';
-import type { ViewSettings } from '../useViewSettings';
-import { TemplatePicker } from './TemplatePicker';
 
 interface Props {
-  settings: ViewSettings;
   shiftCount: number;
   draftCount: number;
   isCopying: boolean;
+  templateBar: ReactNode;
   autoFillButton: ReactNode;
-  onAddCustom: () => void;
   /** Undefined when there is nothing to undo. */
   onUndo?: () => void;
   /** Undefined when the previous week has no shifts. */
@@ -24,27 +19,13 @@ interface Props {
 }
 
 export function BuilderToolbar(props: Props) {
-  const { settings, shiftCount, draftCount, isCopying, onAddCustom, onUndo, onCopy, onPublish } = props;
+  const { shiftCount, draftCount, isCopying, onUndo, onCopy, onPublish } = props;
   const t = useTranslation();
-  const hasLargeText = useHasLargeText();
-  const isShortWindow = useIsShortWindow();
-  const selectedTemplate = settings.template;
-  const showsHint = !hasLargeText && !(isShortWindow && selectedTemplate);
   const idleLabel = t(shiftCount > 0 ? 'builder.publish.allPublished' : 'builder.publish.action');
 
   return (
     <View className="gap-2 border-t border-border bg-surface px-3 pb-2.5 pt-2">
-      {showsHint && (
-        <Text variant="caption" color="muted" aria-live="polite" className="text-center">
-          {selectedTemplate ? t(`builder.hint.${selectedTemplate.name}`) : t('builder.hint.none')}
-        </Text>
-      )}
-      <TemplatePicker
-        role="checkbox"
-        selectedId={selectedTemplate?.id}
-        onPress={({ id }) => settings.setTemplateId(id === selectedTemplate?.id ? undefined : id)}
-        onPressCustom={onAddCustom}
-      />
+      {props.templateBar}
       <View className="flex-row items-center gap-2">
         <IconButton
           icon="arrow-undo-outline"

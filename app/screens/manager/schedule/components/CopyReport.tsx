@@ -10,7 +10,13 @@ export function CopyReport({ message, onDismiss }: { message: string | undefined
   if (!message) return null;
   return (
     <View className="flex-row items-center bg-primaryTint pl-4 pr-1.5">
-      <Text variant="caption" color="primary" aria-live="polite" className="flex-1 py-2">
+      <Text
+        variant="caption"
+        color="primary"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.4}
+        className="flex-1 py-2"
+      >
         {message}
       </Text>
       <IconButton icon="close" color="primary" label={t('common.close')} onPress={onDismiss} />

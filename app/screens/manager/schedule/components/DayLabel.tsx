@@ -16,7 +16,7 @@ export function DayLabel({ date, isSelected, isToday }: Props) {
   const accentColor = isSelected ? 'onAction' : restingColor;
   return (
     <View
-      // Android drops the radius of a flattened view that gains a background (react-native issue 52415).
+      // Android drops the radius of a flattened view that gains a background.
       collapsable={false}
       className={`grow items-center justify-center rounded-[10px] py-0.5 ${isSelected ? 'bg-action' : ''}`}
     >

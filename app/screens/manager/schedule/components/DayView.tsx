@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '../../../../components/Avatar';
@@ -9,6 +10,7 @@ import { ScrollContent } from '../../../../components/ScrollContent';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { useHasLargeText } from '../../../../hooks/useScreenLayout';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { joinDetails } from '../../../../utils/text';
 import { countHeadsByPosition, type ScheduleRow } from '../scheduleRows';
@@ -17,18 +19,24 @@ import { describeAbsences, describePreferredHours, formatHours } from '../shiftT
 import type { CellActions } from '../useCellActions';
 import { ShiftRow } from './ShiftRow';
 
+const addIcon = <Icon name="add-circle-outline" size={24} color="primary" />;
+
 interface Props {
   date: string;
   rows: ScheduleRow[];
   cellActions: CellActions;
+  /** Shown between the shifts and the employees without one. */
+  templateBar: ReactNode;
+  footer: ReactNode;
   onPressShift: (shift: Shift) => void;
   onShowWeek: () => void;
 }
 
 /** One day's shifts by time. Tapping someone without a shift works like tapping their grid cell. */
-export function DayView({ date, rows, cellActions, onPressShift, onShowWeek }: Props) {
+export function DayView({ date, rows, cellActions, templateBar, footer, onPressShift, onShowWeek }: Props) {
   const t = useTranslation();
   const formatter = useFormatter();
+  const hasLargeText = useHasLargeText();
   const entries = rows.flatMap((row) =>
     row.cells.filter((cell) => cell.date === date).map((cell) => ({ row, cell })),
   );
@@ -40,7 +48,7 @@ export function DayView({ date, rows, cellActions, onPressShift, onShowWeek }: P
   return (
     <ScrollContent key={date}>
       <SectionHeader
-        title={formatter.formatDate(date, 'long')}
+        title={formatter.formatDate(date, hasLargeText ? 'short' : 'long')}
         action={{ label: t('builder.day.showWeek'), onPress: onShowWeek }}
       />
       {shifts.length === 0 ? (
@@ -49,18 +57,16 @@ export function DayView({ date, rows, cellActions, onPressShift, onShowWeek }: P
         </Card>
       ) : (
         <>
-          <View className="flex-row flex-wrap gap-2">
-            {countHeadsByPosition(shifts).map(({ positionName, headcount }) => (
-              <Badge key={positionName} tone="primary" label={`${headcount} × ${positionName}`} />
-            ))}
-          </View>
+          {!hasLargeText && <Headcounts shifts={shifts} />}
           <ListCard>
             {shifts.map((shift) => (
               <ShiftRow key={getShiftKey(shift)} shift={shift} onPress={() => onPressShift(shift)} />
             ))}
           </ListCard>
+          {hasLargeText && <Headcounts shifts={shifts} />}
         </>
       )}
+      {templateBar && <View className="-mx-1">{templateBar}</View>}
       {unscheduledEntries.length > 0 && (
         <>
           <SectionHeader title={t('builder.day.notScheduled')} />
@@ -74,14 +80,26 @@ export function DayView({ date, rows, cellActions, onPressShift, onShowWeek }: P
                   describePreferredHours(employee, t, formatter),
                   ...describeAbsences(cell, t, formatter),
                 )}
-                leading={<Avatar name={employee.displayName} />}
-                trailing={<Icon name="add-circle-outline" size={24} color="primary" />}
+                leading={hasLargeText ? addIcon : <Avatar name={employee.displayName} />}
+                trailing={!hasLargeText && addIcon}
+                showsChevron={false}
                 onPress={() => cellActions.pressCell(row, cell)}
               />
             ))}
           </ListCard>
         </>
       )}
+      {footer && <View className="-mx-4">{footer}</View>}
     </ScrollContent>
+  );
+}
+
+function Headcounts({ shifts }: { shifts: Shift[] }) {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {countHeadsByPosition(shifts).map(({ positionName, headcount }) => (
+        <Badge key={positionName} tone="primary" label={`${headcount} × ${positionName}`} />
+      ))}
+    </View>
   );
 }

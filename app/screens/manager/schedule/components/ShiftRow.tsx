@@ -7,6 +7,7 @@ import { IconCircle } from '../../../../components/IconCircle';
 import { ListRow } from '../../../../components/ListRow';
 import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { useHasLargeText } from '../../../../hooks/useScreenLayout';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { getShiftAppearance } from '../../../../theme/shiftAppearance';
 import { joinDetails } from '../../../../utils/text';
@@ -23,6 +24,7 @@ interface Props {
 export function ShiftRow({ shift, showsDate, onPress }: Props) {
   const t = useTranslation();
   const formatter = useFormatter();
+  const hasLargeText = useHasLargeText();
   const { tone, icon } = getShiftAppearance(shift.templateName);
   const conflictTexts = new Set(shift.conflicts.map((conflict) => describeConflict(conflict, t, formatter)));
   const times = formatter.formatTimeRange(shift.startAt, shift.endAt);
@@ -34,7 +36,7 @@ export function ShiftRow({ shift, showsDate, onPress }: Props) {
           ? `${formatter.formatDate(shift.date, 'short')}, ${times}\n${shift.positionName}`
           : joinDetails(times, shift.positionName)
       }
-      leading={<IconCircle icon={icon} tone={hasConflict(shift) ? 'danger' : tone} />}
+      leading={!hasLargeText && <IconCircle icon={icon} tone={hasConflict(shift) ? 'danger' : tone} />}
       trailing={isDraft(shift) && <Badge label={t('builder.draft')} />}
       onPress={onPress}
     >

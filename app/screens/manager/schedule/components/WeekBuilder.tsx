@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '../../../../api/types';
+import { useHasLargeText } from '../../../../hooks/useScreenLayout';
 import { useToast } from '../../../../hooks/useToast';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { buildRows, UNASSIGNED_ROW_ID } from '../scheduleRows';
@@ -19,6 +20,7 @@ import { BuilderToolbar } from './BuilderToolbar';
 import { CopyReport } from './CopyReport';
 import { DayHeader } from './DayHeader';
 import { DayView } from './DayView';
+import { TemplateBar } from './TemplateBar';
 import { WeekGrid } from './WeekGrid';
 import { WeekTotals } from './WeekTotals';
 
@@ -34,6 +36,7 @@ interface Props {
 export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) {
   const t = useTranslation();
   const toast = useToast();
+  const hasLargeText = useHasLargeText();
   const { editor, schedule, canUndo } = useScheduleEditor(venue.id, week, storedWeek);
   const [sheetState, sheets] = useBuilderSheets();
   const cellActions = useCellActions(venue, editor, sheets, settings);
@@ -79,13 +82,25 @@ export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) 
   if (drafts.length > 0)
     menuActions.push({ label: t('builder.menu.clearDrafts'), icon: 'trash-outline', onPress: clearDrafts });
 
+  // Large text leaves little room for rows, so the totals, and in the day view the templates, scroll with them.
+  const totals = (
+    <WeekTotals
+      totals={schedule.totals}
+      conflictCount={conflictCount}
+      onPressConflicts={sheets.openConflicts}
+    />
+  );
+  const templateBar = (
+    <TemplateBar
+      settings={settings}
+      onAddCustom={() => cellActions.openNewShiftForm(undefined, selectedDate)}
+    />
+  );
+  const isTemplateBarPinned = !hasLargeText || !selectedDate;
+
   return (
     <View className="flex-1">
-      <WeekTotals
-        totals={schedule.totals}
-        conflictCount={conflictCount}
-        onPressConflicts={sheets.openConflicts}
-      />
+      {!hasLargeText && totals}
       <CopyReport message={copy.data && describeCopyExceptions(copy.data, t)} onDismiss={copy.reset} />
       <DayHeader dates={dates} settings={settings} />
       {selectedDate ? (
@@ -93,17 +108,19 @@ export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) 
           date={selectedDate}
           rows={rows}
           cellActions={cellActions}
+          templateBar={!isTemplateBarPinned && templateBar}
+          footer={hasLargeText && totals}
           onPressShift={sheets.openDetails}
           onShowWeek={() => settings.setDayIndex(undefined)}
         />
       ) : (
-        <WeekGrid rows={rows} cellActions={cellActions} />
+        <WeekGrid rows={rows} cellActions={cellActions} footer={hasLargeText && totals} />
       )}
       <BuilderToolbar
-        settings={settings}
         shiftCount={schedule.items.length}
         draftCount={drafts.length}
         isCopying={copy.isPending}
+        templateBar={isTemplateBarPinned && templateBar}
         autoFillButton={
           <AutoFillButton
             editor={editor}
@@ -113,7 +130,6 @@ export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) 
             onUndo={undoLastChange}
           />
         }
-        onAddCustom={() => cellActions.openNewShiftForm(undefined, selectedDate)}
         onUndo={canUndo ? undoLastChange : undefined}
         onCopy={schedule.previousWeekShiftCount > 0 ? copy.mutate : undefined}
         onPublish={conflictCount > 0 ? sheets.openConflicts : sheets.openPublish}

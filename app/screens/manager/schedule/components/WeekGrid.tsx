@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { EmptyState } from '../../../../components/EmptyState';
@@ -8,7 +9,13 @@ import type { ScheduleRow } from '../scheduleRows';
 import type { CellActions } from '../useCellActions';
 import { GridRow } from './GridRow';
 
-export function WeekGrid({ rows, cellActions }: { rows: ScheduleRow[]; cellActions: CellActions }) {
+interface Props {
+  rows: ScheduleRow[];
+  cellActions: CellActions;
+  footer: ReactNode;
+}
+
+export function WeekGrid({ rows, cellActions, footer }: Props) {
   const t = useTranslation();
   const refreshProps = usePullToRefresh();
   const hasEmployees = rows.some((row) => row.employee);
@@ -21,13 +28,16 @@ export function WeekGrid({ rows, cellActions }: { rows: ScheduleRow[]; cellActio
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<RefreshControl {...refreshProps} />}
         ListFooterComponent={
-          hasEmployees ? null : (
-            <EmptyState
-              icon="people-outline"
-              title={t('builder.noEmployees.title')}
-              message={t('builder.noEmployees.message')}
-            />
-          )
+          <>
+            {footer}
+            {!hasEmployees && (
+              <EmptyState
+                icon="people-outline"
+                title={t('builder.noEmployees.title')}
+                message={t('builder.noEmployees.message')}
+              />
+            )}
+          </>
         }
       />
     </View>
