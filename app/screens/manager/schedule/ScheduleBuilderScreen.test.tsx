@@ -90,6 +90,15 @@ test('names days off and work at another venue in their cells', async () => {
   expect(screen.getByLabelText(/20 January, Busy at another venue 07:00 – 15:00/)).toBeOnTheScreen();
 });
 
+test('says in the form why the employee is away on a selected day', async () => {
+  const dayOffs = [{ from: '2027-01-18', to: '2027-01-18', isApproved: true }];
+  await openBuilder({ employees: [buildEmployee({ dayOffs })] });
+
+  await pressControl('button', /^Ben Keller, Monday/);
+
+  expect(await screen.findByText(/18 Jan · Has the day off/)).toBeOnTheScreen();
+});
+
 test('lists the conflicts instead of publishing', async () => {
   await openBuilder({ items: [buildScheduleShift({ conflicts: [{ type: 'dayOff' }] })] });
 

@@ -44,7 +44,7 @@ export function buildRows(week: ScheduleWeek, dates: string[], positionId?: stri
   ];
 }
 
-function buildCells(dates: string[], shifts: Shift[], employee?: Employee): ScheduleCell[] {
+export function buildCells(dates: string[], shifts: Shift[], employee?: Employee): ScheduleCell[] {
   return dates.map((date) => ({
     date,
     shifts: shifts.filter((shift) => shift.date === date),

@@ -1,6 +1,7 @@
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { Banner } from '../../../../components/Banner';
 import { Columns } from '../../../../components/Columns';
 import { IconButton } from '../../../../components/IconButton';
 import { SelectField } from '../../../../components/SelectField';
@@ -8,13 +9,14 @@ import { Text } from '../../../../components/Text';
 import { FormTextField } from '../../../../components/TextField';
 import { TimeField } from '../../../../components/TimeField';
 import { useProfile } from '../../../../context/ProfileContext';
+import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { joinDetails } from '../../../../utils/text';
 import { getEmployeePosition } from '../defaultPosition';
-import { UNASSIGNED_ROW_ID } from '../scheduleRows';
+import { buildCells, UNASSIGNED_ROW_ID } from '../scheduleRows';
 import type { Employee } from '../scheduleWeek';
 import { countShiftMinutes, findTemplate, MAX_HEADCOUNT, type ShiftFormValues } from '../shiftForm';
-import { formatHours } from '../shiftText';
+import { describeAbsences, formatHours } from '../shiftText';
 import { ShiftDateField, ShiftDaysField } from './ShiftDaysField';
 import { TemplatePicker } from './TemplatePicker';
 
@@ -28,6 +30,7 @@ interface Props {
 
 export function ShiftFormFields({ form, week, employees, positionFilterId, isEditing }: Props) {
   const t = useTranslation();
+  const formatter = useFormatter();
   const { positions, shiftTemplates } = useProfile();
   const { control } = form;
   const values = { ...form.getValues(), ...useWatch({ control }) };
@@ -36,6 +39,12 @@ export function ShiftFormFields({ form, week, employees, positionFilterId, isEdi
   const employeeOptions = employees
     .filter((employee) => employee.isSchedulable || employee.id === values.userId)
     .map((employee) => ({ value: employee.id, label: employee.displayName }));
+  const selectedEmployee = employees.find(({ id }) => id === values.userId);
+  const absenceLines = buildCells([...values.dates].sort(), [], selectedEmployee).flatMap((cell) =>
+    describeAbsences(cell, t, formatter).map((text) =>
+      joinDetails(formatter.formatDate(cell.date, 'short'), text),
+    ),
+  );
 
   function setValues(changes: Partial<ShiftFormValues>) {
     form.setValues(changes);
@@ -81,6 +90,7 @@ export function ShiftFormFields({ form, week, employees, positionFilterId, isEdi
           onChange={(dates) => setValues({ dates })}
         />
       )}
+      <Banner tone="warning" message={absenceLines.join('\n')} />
       <TemplatePicker
         role="radio"
         selectedId={findTemplate(values, shiftTemplates)?.id}
