@@ -122,6 +122,14 @@ test('leaves the publisher out of those who will be notified', async () => {
   expect(screen.getByText('Ben K. · 1')).toBeOnTheScreen();
 });
 
+test('names the venue and the week before publishing', async () => {
+  await openBuilder({ items: [buildScheduleShift()] });
+
+  await pressControl('button', 'Publish 1');
+
+  expect(await screen.findByText(/^Harbor Bar · 18 – 24 January/)).toBeOnTheScreen();
+});
+
 test('says before publishing that open shifts are offered to staff', async () => {
   await openBuilder({ items: [buildScheduleShift({ userId: undefined, userName: undefined })] });
 
@@ -162,6 +170,14 @@ test('shows the headcount per position in the day view', async () => {
   await pressControl('tab', /Monday/);
 
   expect(await screen.findByText('1 × Bartender')).toBeOnTheScreen();
+});
+
+test('counts the open shifts in the day view', async () => {
+  await openBuilder({ items: [buildScheduleShift({ userId: undefined, userName: undefined })] });
+
+  await pressControl('tab', /Monday/);
+
+  expect(await screen.findByText('Open shifts · 1')).toBeOnTheScreen();
 });
 
 test('opens on the day view at a large font scale', async () => {

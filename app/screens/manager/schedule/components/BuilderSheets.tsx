@@ -106,6 +106,7 @@ export function BuilderSheets({
       )}
       <PublishSheet
         isOpen={openSheet === 'publish'}
+        week={week}
         drafts={schedule.items.filter(isDraft)}
         editor={editor}
         onBlocked={sheets.openConflicts}

@@ -95,11 +95,16 @@ export function DayView({ date, rows, cellActions, templateBar, footer, onPressS
 }
 
 function Headcounts({ shifts }: { shifts: Shift[] }) {
+  const t = useTranslation();
+  const unassignedCount = shifts.filter((shift) => !shift.userId).length;
   return (
     <View className="flex-row flex-wrap gap-2">
       {countHeadsByPosition(shifts).map(({ positionName, headcount }) => (
         <Badge key={positionName} tone="primary" label={`${headcount} × ${positionName}`} />
       ))}
+      {unassignedCount > 0 && (
+        <Badge tone="warning" label={joinDetails(t('builder.unassignedShifts'), String(unassignedCount))} />
+      )}
     </View>
   );
 }

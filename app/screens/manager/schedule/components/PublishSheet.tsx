@@ -5,9 +5,12 @@ import { hasErrorCode } from '../../../../api/errors';
 import { Badge } from '../../../../components/Badge';
 import { Banner } from '../../../../components/Banner';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
+import { Text } from '../../../../components/Text';
 import { useProfile } from '../../../../context/ProfileContext';
+import { useFormatter } from '../../../../hooks/useFormatter';
 import { useToast } from '../../../../hooks/useToast';
 import { useTranslation } from '../../../../i18n/useTranslation';
+import { addDays } from '../../../../utils/date';
 import { abbreviateName, joinDetails } from '../../../../utils/text';
 import type { ScheduleEditor } from '../scheduleEditor';
 import type { Shift } from '../scheduleWeek';
@@ -17,6 +20,7 @@ const MAX_LISTED_RECIPIENTS = 15;
 
 interface Props {
   isOpen: boolean;
+  week: string;
   drafts: Shift[];
   editor: ScheduleEditor;
   /** Called when the server finds conflicts that the app did not know about. */
@@ -38,9 +42,10 @@ function listRecipients(drafts: Shift[], publisherId: string) {
   return [...recipients.values()].sort((a, b) => a.name.localeCompare(b.name));
 }
 
-export function PublishSheet({ isOpen, drafts, editor, onBlocked, onClose }: Props) {
+export function PublishSheet({ isOpen, week, drafts, editor, onBlocked, onClose }: Props) {
   const t = useTranslation();
   const toast = useToast();
+  const { formatDateRange } = useFormatter();
   const recipients = listRecipients(drafts, useProfile().id);
   const unlistedCount = recipients.length - MAX_LISTED_RECIPIENTS;
   const unassignedCount = drafts.filter((draft) => !draft.userId).length;
@@ -71,12 +76,13 @@ export function PublishSheet({ isOpen, drafts, editor, onBlocked, onClose }: Pro
     <ConfirmSheet
       isOpen={isOpen}
       title={t('builder.publish.title', { count: drafts.length })}
-      message={recipientSentences.filter(Boolean).join(' ') || t('builder.publish.noRecipients')}
+      message={joinDetails(drafts[0]?.venueName, formatDateRange(week, addDays(week, 6)))}
       confirmLabel={t('builder.publish.confirm')}
       isLoading={publication.isPending}
       onConfirm={publication.mutate}
       onClose={onClose}
     >
+      <Text>{recipientSentences.filter(Boolean).join(' ') || t('builder.publish.noRecipients')}</Text>
       <View className="flex-row flex-wrap gap-2">
         {recipients.slice(0, MAX_LISTED_RECIPIENTS).map(({ userId, name, shiftCount }) => (
           <Badge key={userId} tone="primary" label={joinDetails(abbreviateName(name), String(shiftCount))} />
