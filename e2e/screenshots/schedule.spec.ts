@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { addDays } from '../../app/utils/date';
-import { openTab, test, type Organization } from '../support/fixtures';
+import { expect, openTab, test, type Organization } from '../support/fixtures';
 import { createDrafts, getCell, getCurrentWeek, openBuilder } from '../support/schedule';
 import { captureScreen } from '../support/screenshots';
 
@@ -35,6 +35,17 @@ test('builder', async ({ openApp, demoOrganization }) => {
   await page.getByRole('dialog').getByText('Overlaps with').first().click();
   await captureScreen(page, 'builder-shift');
 
+  await pressButton(page, 'Edit or move');
+  await captureScreen(page, 'builder-edit');
+
+  await pressButton(page, 'Other date');
+  await captureScreen(page, 'builder-other-date');
+
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog', { name: 'Other date' })).toBeHidden();
+  await pressButton(page, 'Close');
+  await pressButton(page, /conflicts?$/);
+  await page.getByRole('dialog').getByText('Overlaps with').first().click();
   await pressButton(page, 'Reassign');
   await page.getByRole('dialog').getByText('this week').first().click();
   await captureScreen(page, 'builder-reassign');

@@ -8,6 +8,8 @@ import { getDateOf } from '../../../utils/date';
 import { joinDetails } from '../../../utils/text';
 import { RequestStatusBadge } from './RequestStatusBadge';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface Props {
   name: string;
   /** What kind of request it is. */
@@ -30,7 +32,7 @@ export function RequestHeader({ name, label, createdAt, status }: Props) {
     <CardHeader
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={joinDetails(label, createdText)}
+      subtitle={joinDetails(label, createdText.replaceAll(' ', NO_BREAK_SPACE))}
       trailing={<RequestStatusBadge status={status} />}
     />
   );

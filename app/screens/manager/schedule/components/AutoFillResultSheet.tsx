@@ -29,8 +29,14 @@ export function AutoFillResultSheet({ isOpen, result, onPressShift, onUndo, onCl
   const t = useTranslation();
   const { assigned, unfilled } = result;
   const hasAssigned = assigned.length > 0;
+  const footer = (
+    <Columns>
+      {hasAssigned && <Button variant="secondary" label={t('builder.undo')} onPress={onUndo} />}
+      <Button label={t('common.done')} onPress={onClose} />
+    </Columns>
+  );
   return (
-    <Sheet isOpen={isOpen} title={t('availability.autoFill.action')} onClose={onClose}>
+    <Sheet isOpen={isOpen} title={t('availability.autoFill.action')} onClose={onClose} footer={footer}>
       {hasAssigned && (
         <Banner tone="success" message={t('availability.autoFill.assigned', { count: assigned.length })} />
       )}
@@ -42,10 +48,6 @@ export function AutoFillResultSheet({ isOpen, result, onPressShift, onUndo, onCl
           ))}
         </ListCard>
       </View>
-      <Columns>
-        {hasAssigned && <Button variant="secondary" label={t('builder.undo')} onPress={onUndo} />}
-        <Button label={t('common.done')} onPress={onClose} />
-      </Columns>
     </Sheet>
   );
 }

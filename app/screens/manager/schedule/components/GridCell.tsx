@@ -74,8 +74,8 @@ function ShiftTile({ firstShift, shifts }: { firstShift: Shift; shifts: Shift[] 
         <TileText tone={tone} text={countLabel ?? formatCompactTime(firstShift.endAt, formatter)} />
       </Tile>
       {shifts.some((shift) => shift.warnings.length > 0) && (
-        <View className="absolute right-0 top-0 rounded-full bg-surface">
-          <Icon name="alert-circle" size={14} color="highlight" />
+        <View className="absolute -right-px -top-0.5 rounded-full bg-surface">
+          <Icon name="alert-circle" size={12} color="highlight" />
         </View>
       )}
     </>

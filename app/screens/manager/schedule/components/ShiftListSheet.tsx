@@ -28,7 +28,7 @@ export function ShiftListSheet({
   onClose,
 }: Props) {
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={onClose}>
+    <Sheet isOpen={isOpen} title={title} footer={footer} onClose={onClose}>
       {header}
       <View className="-mx-4">
         <ListCard>
@@ -42,7 +42,6 @@ export function ShiftListSheet({
           ))}
         </ListCard>
       </View>
-      {footer}
     </Sheet>
   );
 }

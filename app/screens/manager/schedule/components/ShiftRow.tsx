@@ -38,6 +38,7 @@ export function ShiftRow({ shift, showsDate, onPress }: Props) {
       }
       leading={!hasLargeText && <IconCircle icon={icon} tone={hasConflict(shift) ? 'danger' : tone} />}
       trailing={isDraft(shift) && <Badge label={t('builder.draft')} />}
+      showsChevron={onPress !== undefined && !hasLargeText}
       onPress={onPress}
     >
       {[...conflictTexts].map((text) => (
