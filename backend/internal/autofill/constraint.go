@@ -6,9 +6,10 @@ import (
 )
 
 const (
-	minRestMinutes = 11 * 60
+	// MinRestMinutes is the shortest rest between an employee's shifts on different dates.
+	MinRestMinutes = 11 * 60
 	// maxDaySpanMinutes bounds a split shift from its first start to its last end, which leaves the rest in 24 hours.
-	maxDaySpanMinutes = 24*60 - minRestMinutes
+	maxDaySpanMinutes = 24*60 - MinRestMinutes
 )
 
 // Constraint is a hard constraint that excludes a qualified employee from a shift.
@@ -59,5 +60,5 @@ func areIncompatible(earlier, later *Shift) bool {
 	if earlier.Date == later.Date {
 		return gapMinutes < 0 || countMinutes(earlier.StartAt, later.EndAt) > maxDaySpanMinutes
 	}
-	return gapMinutes < minRestMinutes
+	return gapMinutes < MinRestMinutes
 }

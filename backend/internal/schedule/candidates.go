@@ -9,7 +9,6 @@ import (
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/access"
-	"tapshift/backend/internal/organization"
 )
 
 // ListCandidates returns the venue's other active employees who can take the shift without a conflict, best fit first.
@@ -26,20 +25,15 @@ func (s *Service) ListCandidates(ctx context.Context, actor access.Actor, shiftI
 	if err != nil {
 		return nil, err
 	}
-	commitmentsByUser, err := LoadCommitments(ctx, s.DB, actor.OrgID, listEmployeeIDs(employees), shift.Date, shift.Date)
+	workloads, err := loadWorkloads(ctx, s.DB, actor.OrgID, listEmployeeIDs(employees), shift)
 	if err != nil {
 		return nil, err
 	}
-	terms, err := organization.LoadPayTerms(ctx, s.DB, actor.OrgID, nil)
-	if err != nil {
-		return nil, err
-	}
-	overtimeRule := terms.GetOvertimeRule(shift.Date)
 
 	candidates := []api.ShiftCandidate{}
 	for _, employee := range employees {
-		commitments := commitmentsByUser[employee.ID]
-		if employee.ID == getAssigneeID(shift) || len(FindConflicts(shift, commitments)) > 0 {
+		commitments := workloads.commitmentsByUser[employee.ID]
+		if employee.ID == getAssigneeID(shift) || workloads.hasConflict(employee.ID, shift) {
 			continue
 		}
 		candidates = append(candidates, api.ShiftCandidate{
@@ -47,7 +41,7 @@ func (s *Service) ListCandidates(ctx context.Context, actor access.Actor, shiftI
 			DisplayName:    employee.DisplayName,
 			HoldsPosition:  slices.Contains(employee.PositionIds, shift.PositionID),
 			PlannedMinutes: commitments.countWeekMinutes(monday, shift.ID),
-			Warnings:       FindWarnings(shift, commitments, CountAddedOvertime(shift, commitments, overtimeRule)),
+			Warnings:       FindWarnings(shift, commitments, workloads.countOvertime(employee.ID, shift)),
 		})
 	}
 	slices.SortStableFunc(candidates, compareCandidates)

@@ -7,12 +7,13 @@ import (
 	"github.com/google/uuid"
 
 	"tapshift/backend/api"
+	"tapshift/backend/internal/autofill"
 	"tapshift/backend/internal/calendar"
 	"tapshift/backend/internal/pay"
 )
 
 // MinRest is the rest between shifts on different dates below which FindWarnings reports shortRest.
-const MinRest = 11 * time.Hour
+const MinRest = autofill.MinRestMinutes * time.Minute
 
 // FindWarnings returns the non-blocking problems of shift for the user with these commitments.
 // overtimeMinutes is the overtime that the caller attributes to shift: the part worked in it for

@@ -4,7 +4,7 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { ScheduleEditor } from '../scheduleEditor';
 import { UNASSIGNED_ROW_ID } from '../scheduleRows';
-import { getShiftKey, hasConflict, isDraft, type ScheduleWeek } from '../scheduleWeek';
+import { getShiftKey, hasConflict, isDraft, type ScheduleWeek, type Shift } from '../scheduleWeek';
 import type { SheetActions, SheetState } from '../useBuilderSheets';
 import type { CellActions } from '../useCellActions';
 import type { ViewSettings } from '../useViewSettings';
@@ -23,6 +23,7 @@ interface Props {
   week: string;
   schedule: ScheduleWeek;
   settings: ViewSettings;
+  onDeleteDraft: (draft: Shift) => void;
 }
 
 export function BuilderSheets({
@@ -34,6 +35,7 @@ export function BuilderSheets({
   week,
   schedule,
   settings,
+  onDeleteDraft,
 }: Props) {
   const t = useTranslation();
   const { formatDate } = useFormatter();
@@ -81,8 +83,8 @@ export function BuilderSheets({
         <ShiftActionsSheet
           isOpen={openSheet === 'details'}
           shift={selectedShift}
-          editor={editor}
           sheets={sheets}
+          onDeleteDraft={() => onDeleteDraft(selectedShift)}
           onAddAnother={() => addShiftToCell(selectedShift.userId ?? UNASSIGNED_ROW_ID, selectedShift.date)}
         />
       )}

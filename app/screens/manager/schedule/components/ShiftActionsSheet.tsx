@@ -6,9 +6,7 @@ import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
 import { useProfile } from '../../../../context/ProfileContext';
 import { useFormatter } from '../../../../hooks/useFormatter';
-import { useToast } from '../../../../hooks/useToast';
 import { useTranslation } from '../../../../i18n/useTranslation';
-import type { ScheduleEditor } from '../scheduleEditor';
 import { isDraft, isUnsaved, type Shift } from '../scheduleWeek';
 import { toFormValues } from '../shiftForm';
 import type { SheetActions } from '../useBuilderSheets';
@@ -18,22 +16,19 @@ import { ShiftRow } from './ShiftRow';
 interface Props {
   isOpen: boolean;
   shift: Shift;
-  editor: ScheduleEditor;
   sheets: SheetActions;
   onAddAnother: () => void;
+  onDeleteDraft: () => void;
 }
 
-export function ShiftActionsSheet({ isOpen, shift, editor, sheets, onAddAnother }: Props) {
+export function ShiftActionsSheet({ isOpen, shift, sheets, onAddAnother, onDeleteDraft }: Props) {
   const t = useTranslation();
-  const toast = useToast();
   const { formatDate } = useFormatter();
   const initialValues = toFormValues(shift, useProfile().organization.timezone);
 
   function deleteDraft() {
     sheets.closeSheet();
-    editor
-      .deleteDrafts([shift])
-      .then((count) => toast.showSuccess(t('builder.deleted', { count })), toast.showError);
+    onDeleteDraft();
   }
 
   return (

@@ -7,7 +7,7 @@ import { useHasLargeText } from '../../../../hooks/useScreenLayout';
 import { useToast } from '../../../../hooks/useToast';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { buildRows, UNASSIGNED_ROW_ID } from '../scheduleRows';
-import { countConflicts, isDraft, listWeekDates, type ScheduleWeek } from '../scheduleWeek';
+import { countConflicts, isDraft, listWeekDates, type ScheduleWeek, type Shift } from '../scheduleWeek';
 import { describeCopyExceptions } from '../shiftText';
 import { useBuilderSheets } from '../useBuilderSheets';
 import { useCellActions } from '../useCellActions';
@@ -56,9 +56,9 @@ export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) 
     onError: toast.showError,
   });
 
-  function clearDrafts() {
+  function deleteDrafts(shifts: Shift[]) {
     editor
-      .deleteDrafts(drafts)
+      .deleteDrafts(shifts)
       .then((count) => toast.showSuccess(t('builder.deleted', { count })), toast.showError);
   }
 
@@ -80,7 +80,11 @@ export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) 
     },
   ];
   if (drafts.length > 0)
-    menuActions.push({ label: t('builder.menu.clearDrafts'), icon: 'trash-outline', onPress: clearDrafts });
+    menuActions.push({
+      label: t('builder.menu.clearDrafts'),
+      icon: 'trash-outline',
+      onPress: () => deleteDrafts(drafts),
+    });
 
   // Large text leaves little room for rows, so the totals, and in the day view the templates, scroll with them.
   const totals = (
@@ -144,6 +148,7 @@ export function WeekBuilder({ venue, week, storedWeek, settings, menu }: Props) 
         week={week}
         schedule={schedule}
         settings={settings}
+        onDeleteDraft={(draft) => deleteDrafts([draft])}
       />
     </View>
   );
