@@ -81,6 +81,21 @@ func (s *Service) MarkAllRead(ctx context.Context, actor access.Actor) error {
 	})
 }
 
+// markItemRead is MarkRead for the actor's notifications about one item.
+func (s *Service) markItemRead(ctx context.Context, tx *postgres.Tx, actor access.Actor, refType api.NotificationRefType, refID string) error {
+	result, err := tx.Exec(ctx, `
+		UPDATE notifications SET read_at = $5, email_at = NULL
+		WHERE org_id = $1 AND user_id = $2 AND read_at IS NULL AND ref_type = $3 AND ref_id = $4`,
+		actor.OrgID, actor.UserID, refType, refID, s.Now())
+	if err != nil {
+		return fmt.Errorf("mark notifications about %s %s as read: %w", refType, refID, err)
+	}
+	if result.RowsAffected() > 0 {
+		s.publishChange(tx, actor.UserID)
+	}
+	return nil
+}
+
 // publishChange updates the list and the badge on the user's other devices.
 func (s *Service) publishChange(tx *postgres.Tx, userID uuid.UUID) {
 	s.Live.PublishAfterCommit(tx, live.Event{Topic: api.LiveTopicNotifications, UserIDs: []uuid.UUID{userID}})

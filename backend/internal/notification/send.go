@@ -39,8 +39,15 @@ type Params struct {
 	Count *int `json:"count,omitempty"`
 }
 
-// NotifyUsers stores message for each active user in userIDs except the actor.
+// NotifyUsers stores message for each active user in userIDs except the actor. The actor has
+// handled the item that message refers to, so their own notifications about it are marked as read.
 func (s *Service) NotifyUsers(ctx context.Context, tx *postgres.Tx, actor access.Actor, userIDs []uuid.UUID, message Message) error {
+	// A week is not a single item: its RefID is the same at every venue.
+	if message.RefType != api.NotificationRefTypeScheduleWeek {
+		if err := s.markItemRead(ctx, tx, actor, message.RefType, message.RefID); err != nil {
+			return err
+		}
+	}
 	now := s.Now()
 	var emailAt *time.Time
 	if message.EmailIfUnread {

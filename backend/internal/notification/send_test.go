@@ -59,6 +59,47 @@ func TestNotifyUsers_RecipientOfAnotherOrganization_StoresNothing(t *testing.T) 
 	assert.Empty(t, outsider.ListNotificationKinds())
 }
 
+func requestDayOff(user *testkit.User, date string) api.DayOff {
+	return testkit.Decode[api.DayOff](user.Post("/day-offs", map[string]any{"from": date, "to": date, "type": "personal"}))
+}
+
+func rejectDayOff(manager *testkit.User, dayOff api.DayOff) {
+	testkit.Decode[api.DayOff](manager.Patch("/day-offs/"+dayOff.ID.String(), map[string]any{"status": "rejected"}))
+}
+
+func TestNotifyUsers_ActorDecidesOneOfTwoRequests_MarksOnlyThatOneAsRead(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	decided := requestDayOff(fixture.Staff, "2026-11-02")
+	requestDayOff(fixture.Staff, "2026-11-09")
+
+	rejectDayOff(fixture.Manager, decided)
+
+	for _, item := range listNotifications(fixture.Manager) {
+		assert.Equal(t, item.RefID == decided.ID.String(), item.Read)
+	}
+	assert.Equal(t, 1, countUnread(fixture.Manager))
+}
+
+func TestNotifyUsers_AnotherManagerDecides_KeepsTheNotificationUnread(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+
+	rejectDayOff(fixture.Owner, requestDayOff(fixture.Staff, "2026-11-02"))
+
+	assert.Equal(t, 1, countUnread(fixture.Manager))
+}
+
+func TestNotifyUsers_ActorPublishesTheSameWeek_KeepsTheNotificationUnread(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	notifyUsers(fixture, buildPublishMessage(1), fixture.Manager)
+
+	notifyManagers(fixture, fixture.Manager, fixture.VenueID)
+
+	assert.Equal(t, 1, countUnread(fixture.Manager))
+}
+
 func TestNotifyManagers_ManagedVenue_NotifiesOnlyItsManagers(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()
