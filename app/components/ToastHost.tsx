@@ -13,7 +13,7 @@ function ToastMessage({ type, text1, isVisible, hide }: ToastConfigParams<unknow
     <Pressable
       role="alert"
       onPress={() => hide()}
-      className={`mx-4 min-h-control flex-row items-center gap-2.5 self-stretch rounded-2xl px-4 py-3 ${isError ? 'bg-dangerStart' : 'bg-successStart'}`}
+      className={`mx-2 min-h-control flex-row items-center gap-2.5 self-stretch rounded-2xl px-4 py-3 ${isError ? 'bg-dangerStart' : 'bg-successStart'}`}
     >
       <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="onAction" />
       <Text variant="label" color="onAction" className="flex-1">
@@ -32,7 +32,7 @@ function NotificationToast({ text1, text2, isVisible, hide, onPress }: ToastConf
         hide();
         onPress();
       }}
-      className="mx-4 flex-row items-center gap-3 self-stretch rounded-2xl border border-primary bg-surface p-3 shadow-lg active:opacity-80"
+      className="mx-2 flex-row items-center gap-3 self-stretch rounded-2xl border border-primary bg-surface p-3 shadow-lg active:opacity-80"
     >
       <IconCircle icon="notifications" />
       <View className="flex-1 gap-0.5">
