@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useProfile } from '../context/ProfileContext';
+import { useOpenWebPlatform } from '../hooks/useOpenWebPlatform';
 import { useTranslation } from '../i18n/useTranslation';
 import type { Tone } from '../theme/theme';
 import { Button } from './Button';
@@ -33,14 +35,17 @@ export function EmptyState({ icon, tone, title, message, action }: Props) {
   );
 }
 
-/** For a screen that needs a venue, when the user has none. */
+/** For a screen that needs a venue, when the user has none. Only an owner can add one. */
 export function NoVenueState() {
   const t = useTranslation();
+  const { role } = useProfile();
+  const openWebPlatform = useOpenWebPlatform();
   return (
     <EmptyState
       icon="storefront-outline"
       title={t('common.noVenue.title')}
-      message={t('common.noVenue.message')}
+      message={t(`common.noVenue.message.${role}`)}
+      action={role === 'owner' ? { label: t('common.openWebPlatform'), onPress: openWebPlatform } : undefined}
     />
   );
 }
