@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeError } from '../../../../dev/fake-api/FakeApi';
 import { buildCorrectionRequest } from '../../../../dev/fake-api/timeReview';
@@ -27,6 +27,18 @@ test('requires both times and a reason', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Send request' }));
 
   expect(await screen.findAllByText('This is required.')).toHaveLength(3);
+});
+
+test.each([
+  ['I left at two', 'No GPS signal · I left at two'],
+  ['Phone was dead until two', 'No GPS signal until two'],
+])('keeps the typed part of "%s" when a preset reason is chosen', async (text, expected) => {
+  await openForm();
+  fireEvent.changeText(screen.getByLabelText('Reason'), text);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'No GPS signal' }));
+
+  await waitFor(() => expect(screen.getByLabelText('Reason')).toHaveDisplayValue(expected));
 });
 
 test('refuses a clock-out in the future', async () => {

@@ -55,6 +55,7 @@ function OwnRequestCard({ request }: { request: Schemas['CorrectionRequest'] }) 
         title={joinDetails(formatDate(request.workDate, 'short'), request.venueName)}
         subtitle={formatEntryTimes(request)}
         trailing={<CorrectionStatusBadge status={request.status} />}
+        showsChevron
         onPress={() => navigation.navigate('CorrectionRequestDetail', { requestId: request.id })}
       />
     </ListCard>

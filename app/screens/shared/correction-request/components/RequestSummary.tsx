@@ -13,6 +13,7 @@ import type { ColorName } from '../../../../theme/theme';
 import { countMinutes } from '../../../../utils/date';
 import { formatDuration } from '../../../../utils/formatter';
 import { joinDetails } from '../../../../utils/text';
+import { DurationSummary } from '../../time-entry/components/DurationSummary';
 import { CorrectionStatusBadge } from './CorrectionStatusBadge';
 
 /** The requested times. While the request is pending, the recorded times and the difference stand beside them. */
@@ -47,14 +48,10 @@ export function RequestSummary({
         <TimesSummary label={t('timeReview.request.requested')} times={request} color="text" />
       </Columns>
       {isPending && (
-        <View accessible className="flex-row items-center gap-3 rounded-xl bg-primaryTint px-3.5 py-3">
-          <Text variant="label" color="primary" className="flex-1">
-            {t('timeReview.request.difference')}
-          </Text>
-          <Text variant="heading" color="primary" tabular>
-            {(addedMinutes < 0 ? '−' : '+') + formatDuration(Math.abs(addedMinutes))}
-          </Text>
-        </View>
+        <DurationSummary
+          label={t('timeReview.request.difference')}
+          value={(addedMinutes < 0 ? '−' : '+') + formatDuration(Math.abs(addedMinutes))}
+        />
       )}
       <View className="gap-0.5">
         <Text variant="captionStrong" color="muted">

@@ -4,11 +4,9 @@ import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 
 import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
-import { Chip, ChipGroup } from '../../../../components/Chip';
 import { DiscardGuard } from '../../../../components/DiscardGuard';
 import { Screen } from '../../../../components/Screen';
 import { FormContent } from '../../../../components/ScrollContent';
-import { FormTextField } from '../../../../components/TextField';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { useTranslation } from '../../../../i18n/useTranslation';
@@ -21,8 +19,7 @@ import {
   type EntryFormValues,
 } from './entryFormSchema';
 import { EntryTimesFields } from './EntryTimesFields';
-
-const presetReasons = ['forgotClockIn', 'forgotClockOut', 'phoneDead', 'noSignal'] as const;
+import { ReasonFields } from './ReasonFields';
 
 export type EntryFormApi = UseFormReturn<EntryFormValues>;
 
@@ -50,7 +47,6 @@ export function EntryForm(props: Props) {
     defaultValues: { ...defaults, reason: '' },
   });
   const { field: timesField } = useController({ control: form.control, name: 'times' });
-  const { field: reasonField } = useController({ control: form.control, name: 'reason' });
   const { submit, isSubmitting, errorMessage } = useSubmit(form, (values) =>
     onSave(toEntryFormResult(values, { timeZone, original })),
   );
@@ -77,26 +73,7 @@ export function EntryForm(props: Props) {
           clockOutHint={isClockOutOptional ? t('timeReview.form.staysOpen') : undefined}
           onChange={timesField.onChange}
         />
-        <FormTextField
-          control={form.control}
-          name="reason"
-          label={t('timeReview.reason')}
-          hint={reasonHint}
-          multiline
-        />
-        <ChipGroup>
-          {presetReasons.map((preset) => {
-            const reason = t(`timeReview.presetReason.${preset}`);
-            return (
-              <Chip
-                key={preset}
-                label={reason}
-                isSelected={reasonField.value === reason}
-                onPress={() => reasonField.onChange(reason)}
-              />
-            );
-          })}
-        </ChipGroup>
+        <ReasonFields control={form.control} hint={reasonHint} />
       </FormContent>
       <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting} />
     </Screen>

@@ -55,13 +55,11 @@ export function EntrySummary({ entry }: { entry: Schemas['TimeEntry'] }) {
                 duration: formatDuration(Math.max(0, countMinutes(entry.clockInAt, endAt))),
               })}
         </Text>
+        <Text color="muted">{formatDate(entry.workDate, 'long')}</Text>
         <Text color="muted">
-          {joinDetails(
-            formatDate(entry.workDate, 'long'),
-            entry.shiftStartAt && entry.shiftEndAt
-              ? t('timeReview.entry.shift', { times: formatTimeRange(entry.shiftStartAt, entry.shiftEndAt) })
-              : t('timeReview.noShift'),
-          )}
+          {entry.shiftStartAt && entry.shiftEndAt
+            ? t('timeReview.entry.shift', { times: formatTimeRange(entry.shiftStartAt, entry.shiftEndAt) })
+            : t('timeReview.noShift')}
         </Text>
       </View>
       <View className="h-px bg-border" />

@@ -1,10 +1,7 @@
-import { View } from 'react-native';
-
 import { Chip, ChipGroup } from '../../../../components/Chip';
 import { Columns } from '../../../../components/Columns';
 import { DateField } from '../../../../components/DateField';
 import { Field } from '../../../../components/Field';
-import { Text } from '../../../../components/Text';
 import { TimeField } from '../../../../components/TimeField';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useToday } from '../../../../hooks/useNow';
@@ -13,6 +10,7 @@ import { countMinutes, getDateOf } from '../../../../utils/date';
 import { resolveOccurrences, type EntryTimes } from '../../../../utils/entryTimes';
 import { formatDuration } from '../../../../utils/formatter';
 import { joinDetails } from '../../../../utils/text';
+import { DurationSummary } from './DurationSummary';
 
 interface Props {
   value: EntryTimes;
@@ -69,18 +67,10 @@ export function EntryTimesFields({ value, errors, clockOutHint, onChange }: Prop
         onSelect={(clockOutIndex) => onChange({ ...value, clockOutIndex })}
       />
       {clockIn !== undefined && clockOut !== undefined && (
-        <View
-          accessible
-          aria-live="polite"
-          className="flex-row items-center gap-3 rounded-xl bg-primaryTint px-3.5 py-3"
-        >
-          <Text variant="label" color="primary" className="flex-1">
-            {t('timeReview.hoursWorked')}
-          </Text>
-          <Text variant="heading" color="primary" tabular>
-            {formatDuration(countMinutes(clockIn, clockOut))}
-          </Text>
-        </View>
+        <DurationSummary
+          label={t('timeReview.hoursWorked')}
+          value={formatDuration(countMinutes(clockIn, clockOut))}
+        />
       )}
     </>
   );
