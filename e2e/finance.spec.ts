@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getDayPath, openFinance } from './support/finance';
-import { callApi, expect, test } from './support/fixtures';
+import { callApi, expect, getToday, test } from './support/fixtures';
 
 async function saveAmount(page: Page, rowName: RegExp, amount: string) {
   await page.getByRole('button', { name: rowName }).click();
@@ -54,4 +54,18 @@ test('a day entered by mistake can be cleared and entered again', async ({ openA
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await saveAmount(page, /^Revenue/, '900');
   await expect(page.getByRole('button', { name: /€900.00 profit/ })).toBeVisible();
+});
+
+test('the comparison opens the days of a venue', async ({ openApp, organization }) => {
+  const { owner } = organization.accounts;
+  const todayPath = `/finance/${organization.venueIds[0]}_${getToday()}`;
+  await callApi(owner, 'PUT', todayPath, { version: 0, revenueCents: 120_000, expenses: [] });
+  const page = await openApp(owner);
+  await openFinance(page);
+  await page.getByRole('button', { name: 'Compare venues' }).click();
+
+  await page.getByRole('button', { name: 'Show days · Corner Café' }).click();
+
+  await expect(page.getByRole('button', { name: 'Venue: Corner Café' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Enter an earlier day' })).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
@@ -10,6 +11,7 @@ import { useFinanceComparison } from '../../../hooks/useFinance';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { updatePreferences } from '../../../store/preferences';
 import { getMonthEnd, getMonthStart } from '../../../utils/date';
 import { FinanceSkeleton } from './components/FinanceSkeleton';
 import { ProfitCard } from './components/ProfitCard';
@@ -18,9 +20,21 @@ import { VenueFinanceCard } from './components/VenueFinanceCard';
 export function FinanceComparisonScreen() {
   const t = useTranslation();
   const { formatDate } = useFormatter();
+  const navigation = useNavigation();
   const currentMonth = getMonthStart(useToday());
   const [month, setMonth] = useState(currentMonth);
   const query = useFinanceComparison({ from: month, to: getMonthEnd(month) });
+
+  function openFinance() {
+    navigation.dispatch(
+      StackActions.push('Finance', month < currentMonth ? { date: getMonthEnd(month) } : undefined),
+    );
+  }
+
+  function openVenueFinance(venueId: string) {
+    void updatePreferences({ selectedVenueId: venueId });
+    openFinance();
+  }
 
   return (
     <Screen
@@ -43,15 +57,21 @@ export function FinanceComparisonScreen() {
                   icon="stats-chart-outline"
                   title={t('finance.comparison.emptyTitle')}
                   message={t('finance.comparison.emptyMessage')}
+                  action={{ label: t('finance.comparison.enterFigures'), onPress: openFinance }}
                 />
               );
             }
             const largestProfitCents = Math.max(1, ...items.map((item) => Math.abs(item.totals.profitCents)));
             return (
               <>
-                <ProfitCard isEntered figures={totals} />
+                <ProfitCard isEntered figures={totals} scopeLabel={t('common.allVenues')} />
                 {items.map((item) => (
-                  <VenueFinanceCard key={item.venueId} venue={item} largestProfitCents={largestProfitCents} />
+                  <VenueFinanceCard
+                    key={item.venueId}
+                    venue={item}
+                    largestProfitCents={largestProfitCents}
+                    onOpenDays={() => openVenueFinance(item.venueId)}
+                  />
                 ))}
               </>
             );

@@ -77,6 +77,12 @@ test('offers the calendar for an earlier day on first use', async () => {
   expect(await screen.findByRole('heading', { name: 'Choose a date' })).toBeOnTheScreen();
 });
 
+test('shows no labor share while no entry is closed', async () => {
+  await openFinance([{ ...enteredDay, laborCostCents: 0 }]);
+
+  expect(screen.queryByText(/of revenue/)).not.toBeOnTheScreen();
+});
+
 test('offers no date after today', async () => {
   await openFinance();
 

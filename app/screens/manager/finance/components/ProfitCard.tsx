@@ -5,6 +5,7 @@ import { GradientCard } from '../../../../components/GradientCard';
 import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
+import { joinDetails } from '../../../../utils/text';
 import type { FinanceDay } from '../financeDay';
 
 interface Props {
@@ -12,12 +13,15 @@ interface Props {
   figures: Pick<FinanceDay, 'revenueCents' | 'profitCents' | 'laborCostCents'>;
   isEntered: boolean;
   badge?: string;
+  /** Names what the figures cover, if the header does not. */
+  scopeLabel?: string;
 }
 
 export function ProfitCard({
   figures: { revenueCents, profitCents, laborCostCents },
   isEntered,
   badge,
+  scopeLabel,
 }: Props) {
   const t = useTranslation();
   const { formatMoney, formatPercent } = useFormatter();
@@ -29,25 +33,28 @@ export function ProfitCard({
     <GradientCard gradient={isEntered ? enteredGradient : 'blue'}>
       <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="label" color="onAction">
-          {t(isLoss ? 'finance.loss' : 'finance.profit')}
+          {joinDetails(t(isLoss ? 'finance.loss' : 'finance.profit'), scopeLabel)}
         </Text>
         {badge ? <Badge tone="onAction" icon="checkmark" label={badge} /> : null}
       </View>
       <Text variant="display" color="onAction" tabular numberOfLines={1} adjustsFontSizeToFit>
         {isEntered ? formatMoney(profitCents) : t('finance.notEntered')}
       </Text>
-      <View className="gap-0.5">
-        <Text variant="caption" color="onAction">
-          {revenueCents > 0
-            ? t('finance.laborWithShare', { amount, percent: formatPercent(laborCostCents / revenueCents) })
-            : t('finance.laborAmount', { amount })}
-        </Text>
-        {isEntered && (
-          <Text variant="captionStrong" color="onAction">
-            {t('finance.afterLaborAmount', { amount: formatMoney(profitCents - laborCostCents) })}
+      {/* Labor is zero until an entry is closed, and 0% of revenue would mislead. */}
+      {laborCostCents > 0 && (
+        <View className="gap-0.5">
+          <Text variant="caption" color="onAction">
+            {revenueCents > 0
+              ? t('finance.laborWithShare', { amount, percent: formatPercent(laborCostCents / revenueCents) })
+              : t('finance.laborAmount', { amount })}
           </Text>
-        )}
-      </View>
+          {isEntered && (
+            <Text variant="captionStrong" color="onAction">
+              {t('finance.afterLaborAmount', { amount: formatMoney(profitCents - laborCostCents) })}
+            </Text>
+          )}
+        </View>
+      )}
     </GradientCard>
   );
 }

@@ -2,8 +2,10 @@ import { View } from 'react-native';
 
 import type { Schemas } from '../../../../api/types';
 import { Badge } from '../../../../components/Badge';
+import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { Text } from '../../../../components/Text';
+import { useProfile } from '../../../../context/ProfileContext';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { joinDetails } from '../../../../utils/text';
@@ -13,10 +15,16 @@ interface Props {
   venue: Schemas['VenueFinance'];
   /** The profit or loss that fills the bar. */
   largestProfitCents: number;
+  onOpenDays: () => void;
 }
 
-export function VenueFinanceCard({ venue: { venueName, totals }, largestProfitCents }: Props) {
+export function VenueFinanceCard({
+  venue: { venueId, venueName, totals },
+  largestProfitCents,
+  onOpenDays,
+}: Props) {
   const t = useTranslation();
+  const isSelectable = useProfile().venues.some((venue) => venue.id === venueId);
   const { missingDayCount } = totals;
 
   return (
@@ -33,6 +41,16 @@ export function VenueFinanceCard({ venue: { venueName, totals }, largestProfitCe
         <VenueFigures totals={totals} largestProfitCents={largestProfitCents} />
       ) : (
         <Text color="muted">{t('finance.comparison.emptyTitle')}</Text>
+      )}
+      {isSelectable && (
+        <Button
+          compact
+          variant="plain"
+          label={t('finance.comparison.showDays')}
+          accessibilityLabel={joinDetails(t('finance.comparison.showDays'), venueName)}
+          onPress={onOpenDays}
+          className="-my-2"
+        />
       )}
     </Card>
   );
