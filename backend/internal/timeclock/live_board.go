@@ -52,7 +52,7 @@ func (s *Service) GetLiveBoard(ctx context.Context, actor access.Actor, venueID 
 		case shift.EndAt.After(now):
 			shift.LateMinutes = max(1, int(now.Sub(shift.StartAt).Minutes()))
 			board.Missing = append(board.Missing, shift)
-		case !shift.HasDayOff:
+		case !shift.HasDayOff && actor.CanDecideFor(shift.UserID):
 			board.Missed = append(board.Missed, shift)
 		}
 	}

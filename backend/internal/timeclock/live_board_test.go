@@ -157,6 +157,15 @@ func TestGetLiveBoard_MissedShift_IsListedFor48Hours(t *testing.T) {
 	assert.Empty(t, getLiveBoard(fixture.Manager).Missed)
 }
 
+func TestGetLiveBoard_ManagersOwnMissedShift_IsListedForOwnerOnly(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	fixture.InsertShift(fixture.Manager, fixture.VenueID, api.ShiftStatusPublished, "2026-10-13 10:00", "2026-10-13 18:00")
+
+	assert.Len(t, getLiveBoard(fixture.Owner).Missed, 1)
+	assert.Empty(t, getLiveBoard(fixture.Manager).Missed)
+}
+
 func TestGetLiveBoard_VoidedEntry_ShiftIsMissed(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()
