@@ -17,8 +17,6 @@ import (
 	"tapshift/backend/internal/validation"
 )
 
-const maxPeriodDayCount = 366
-
 var errFutureDate = apperror.New(apperror.Invalid, "finance_future_date")
 
 // dayKey identifies one day of a venue. Its text form is the id in the API.
@@ -73,7 +71,7 @@ func (s *Service) getToday(actor access.Actor) calendar.Date {
 
 // loadPeriod validates the inclusive range and loads its days through today.
 func (s *Service) loadPeriod(ctx context.Context, actor access.Actor, venueIDs []uuid.UUID, from, to calendar.Date) ([]api.FinanceDay, error) {
-	if err := validation.ValidatePeriod(from, to, maxPeriodDayCount); err != nil {
+	if err := validation.ValidatePeriod(from, to, payroll.MaxPeriodDayCount); err != nil {
 		return nil, err
 	}
 	if today := s.getToday(actor); to.After(today) {

@@ -53,7 +53,7 @@ func (s *Service) GetEmployeeHours(ctx context.Context, actor access.Actor, user
 
 // GetOwnHours returns the actor's hours at every venue, including venues that the actor has left.
 func (s *Service) GetOwnHours(ctx context.Context, actor access.Actor, from, to calendar.Date) (api.OwnHours, error) {
-	if err := validation.ValidatePeriod(from, to, maxPeriodDayCount); err != nil {
+	if err := validation.ValidatePeriod(from, to, MaxPeriodDayCount); err != nil {
 		return api.OwnHours{}, err
 	}
 	return readSnapshot(ctx, s.DB, func(querier postgres.Querier) (api.OwnHours, error) {

@@ -12,7 +12,8 @@ import (
 	"tapshift/backend/internal/validation"
 )
 
-const maxPeriodDayCount = 366
+// MaxPeriodDayCount limits the period of a report on hours or labor cost.
+const MaxPeriodDayCount = 366
 
 // Filter selects an inclusive date range at one venue, or at all the actor's venues if VenueID is nil.
 type Filter struct {
@@ -34,7 +35,7 @@ func resolveScope(actor access.Actor, filter Filter) (scope, error) {
 	if err != nil {
 		return scope{}, err
 	}
-	if err := validation.ValidatePeriod(filter.From, filter.To, maxPeriodDayCount); err != nil {
+	if err := validation.ValidatePeriod(filter.From, filter.To, MaxPeriodDayCount); err != nil {
 		return scope{}, err
 	}
 	return scope{orgID: actor.OrgID, venueIDs: venueIDs, from: filter.From, to: filter.To}, nil
