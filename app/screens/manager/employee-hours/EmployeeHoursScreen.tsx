@@ -13,6 +13,7 @@ import { useProfile } from '../../../context/ProfileContext';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { useEmployeeHours } from '../../../hooks/usePayroll';
+import { useHasLargeText } from '../../../hooks/useScreenLayout';
 import { useTranslation } from '../../../i18n/useTranslation';
 import type { ScreenProps } from '../../../navigation/types';
 import { addDays } from '../../../utils/date';
@@ -29,6 +30,7 @@ export function EmployeeHoursScreen({ route }: ScreenProps<'EmployeeHours'>) {
   const t = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
+  const hasLargeText = useHasLargeText();
   const yesterday = addDays(useToday(), -1);
   const [period, setPeriod] = useState({ from, to });
   const query = useEmployeeHours(userId, { ...period, venueId });
@@ -50,7 +52,15 @@ export function EmployeeHoursScreen({ route }: ScreenProps<'EmployeeHours'>) {
         </ScreenHeader>
       }
       footer={
-        canAddEntry && <Button variant="tinted" icon="add" label={t('payroll.addEntry')} onPress={addEntry} />
+        canAddEntry && (
+          <Button
+            compact={hasLargeText}
+            variant="tinted"
+            icon="add"
+            label={t('payroll.addEntry')}
+            onPress={addEntry}
+          />
+        )
       }
     >
       <HoursQueryView query={query} skeleton={<HoursSkeleton />}>

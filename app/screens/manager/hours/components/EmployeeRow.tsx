@@ -64,7 +64,7 @@ export function EmployeeRow({ row, items, scaleMinutes, onPress }: Props) {
             </>
           )}
           {dayOffCount > 0 && ` · ${t('payroll.dayOffCount', { count: dayOffCount })}`}
-          {items.some(isRunningEntry) && ` · ${t('timeReview.entryStatus.open')}`}
+          {items.some(isRunningEntry) && ` · ${t('timeReview.board.working')}`}
         </Text>
         <View aria-hidden className="mt-1 h-1.5 flex-row overflow-hidden rounded-full bg-border">
           <View className="bg-action" style={{ width: getBarWidth(row.regularMinutes) }} />
