@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUpcomingShift } from '../../../../dev/fake-api/requests';
-import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
+import { navigateTo, renderApp, setConnected } from '../../../../dev/testing/renderApp';
 import { startRequestsApi } from '../../../../dev/testing/requests';
 
 test('says that a shift was cancelled and has no cover action', async () => {
@@ -30,4 +30,16 @@ test('explains a shift that was given to someone else', async () => {
   await navigateTo('ShiftDetail', { shiftId: 'shift-1' });
 
   expect(await screen.findByText('This shift is no longer yours')).toBeOnTheScreen();
+});
+
+test('opens a shift from Home offline', async () => {
+  const fakeApi = await startRequestsApi();
+  fakeApi.on('get', '/me/shifts', () => ({ items: [buildUpcomingShift({ note: 'Private party' })] }));
+  await renderApp(fakeApi);
+  const row = await screen.findByRole('button', { name: /Bartender · Harbor Bar/ });
+  await setConnected(fakeApi, false);
+
+  fireEvent.press(row);
+
+  expect(await screen.findByText('Private party')).toBeOnTheScreen();
 });

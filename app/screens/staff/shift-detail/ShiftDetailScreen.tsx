@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { hasErrorCode } from '../../../api/errors';
+import type { Schemas } from '../../../api/types';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -23,14 +24,17 @@ import { ShiftDetails } from './components/ShiftDetails';
 export function ShiftDetailScreen({ route }: ScreenProps<'ShiftDetail'>) {
   const t = useTranslation();
   const navigation = useNavigation();
-  const profile = useProfile();
   const { formatDate } = useFormatter();
   const query = useShift(route.params.shiftId);
+  const isRemoved = hasErrorCode(query.error, 'not_found');
 
   return (
-    <Screen header={<ScreenHeader title={t('mySchedule.shift')} />}>
+    <Screen
+      header={<ScreenHeader title={t('mySchedule.shift')} />}
+      footer={query.data && !isRemoved && <ShiftActions shift={query.data} />}
+    >
       <ScrollContent>
-        {hasErrorCode(query.error, 'not_found') ? (
+        {isRemoved ? (
           <EmptyState
             icon="calendar-clear-outline"
             title={t('mySchedule.removedTitle')}
@@ -48,17 +52,28 @@ export function ShiftDetailScreen({ route }: ScreenProps<'ShiftDetail'>) {
                   </Text>
                   <ShiftDetails shift={shift} />
                 </Card>
-                {shift.userId === profile.id && <OfferShiftAction shift={shift} />}
-                <Button
-                  variant="plain"
-                  label={t('mySchedule.showWeek')}
-                  onPress={() => navigation.navigate('MySchedule', { week: getWeekStart(shift.date) })}
-                />
               </>
             )}
           </QueryView>
         )}
       </ScrollContent>
     </Screen>
+  );
+}
+
+function ShiftActions({ shift }: { shift: Schemas['ShiftSummary'] & { userId?: string } }) {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const isOwnShift = shift.userId === useProfile().id;
+  return (
+    <>
+      {isOwnShift && <OfferShiftAction shift={shift} />}
+      <Button
+        compact
+        variant="plain"
+        label={t('mySchedule.showWeek')}
+        onPress={() => navigation.navigate('MySchedule', { week: getWeekStart(shift.date) })}
+      />
+    </>
   );
 }
