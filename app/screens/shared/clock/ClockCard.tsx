@@ -10,10 +10,11 @@ import { CompactClockCard, FullClockCard } from './components/ClockCardLayouts';
 import { ClockSheet } from './components/ClockSheet';
 import { MissedClockOutSheet } from './components/MissedClockOutSheet';
 import { RefusedTimeCard } from './components/RefusedTimeCard';
+import { ShiftNoteCard } from './components/ShiftNoteCard';
 import { useClockFlow } from './useClockFlow';
 import { useClockSummary } from './useClockSummary';
 
-/** The user's clock status with its one action, followed by any times that the server refused. */
+/** The user's clock status with its one action, followed by any refused times and the shift's note. */
 export function ClockCard({ compact }: { compact?: boolean }) {
   const t = useTranslation();
   const { isLoading, openEntry, pendingEvents, refusedTimes } = useClockStatus();
@@ -55,6 +56,7 @@ export function ClockCard({ compact }: { compact?: boolean }) {
     flow.startClockIn();
   }
 
+  const shiftNote = summary.state === 'clockOutMissed' ? undefined : summary.shift?.note;
   const Layout = compact ? CompactClockCard : FullClockCard;
   const action = flow.isLocating
     ? { ...getAction(), label: t('clock.locating'), isLoading: true }
@@ -65,6 +67,7 @@ export function ClockCard({ compact }: { compact?: boolean }) {
       {refusedTimes.map((time) => (
         <RefusedTimeCard key={time.clientId} time={time} />
       ))}
+      {shiftNote ? <ShiftNoteCard note={shiftNote} /> : null}
       <ClockSheet flow={flow} />
       {summary.state === 'clockOutMissed' && (
         <MissedClockOutSheet

@@ -11,14 +11,15 @@ import {
   isClockOutMissed,
 } from '../../../utils/clockShift';
 import { getDateOf } from '../../../utils/date';
+import { joinDetails } from '../../../utils/text';
 
 type Shift = Schemas['ShiftSummary'];
 
 /** The state of the clock card and its texts, which the full and the compact layout share. */
-export type ClockSummary = { label: string; detail: string } & (
-  | { state: 'clockedOut'; headline: string; hasShift: boolean }
+export type ClockSummary = { label: string; detail: string; shift?: Shift } & (
+  | { state: 'clockedOut'; headline: string }
   | { state: 'clockedIn'; entry: OpenEntry; progress?: number }
-  | { state: 'clockOutMissed'; headline: string; entry: OpenEntry; shift?: Shift }
+  | { state: 'clockOutMissed'; headline: string; entry: OpenEntry }
 );
 
 function describeShiftStart(shift: Shift, now: number, t: Translate) {
@@ -40,8 +41,9 @@ export function useClockSummary(entry: OpenEntry | null, shifts: Shift[] | undef
     return {
       state: 'clockedIn',
       entry,
+      shift,
       label: t('clock.card.clockedInAt', { time: formatTime(entry.clockInAt) }),
-      detail: shift ? `${shift.positionName} · ${entry.venueName} · ${until}` : entry.venueName,
+      detail: joinDetails(shift?.positionName, entry.venueName, until),
       progress: shift && getShiftProgress(shift, now),
     };
   }
@@ -58,7 +60,6 @@ export function useClockSummary(entry: OpenEntry | null, shifts: Shift[] | undef
   if (!shifts) {
     return {
       state: 'clockedOut',
-      hasShift: false,
       label: t('common.today'),
       headline: t('clock.card.shiftsUnknown'),
       detail: t('clock.card.shiftsUnknownHint'),
@@ -71,9 +72,9 @@ export function useClockSummary(entry: OpenEntry | null, shifts: Shift[] | undef
     : 'clock.card.noShift';
   return {
     state: 'clockedOut',
-    hasShift: shift !== undefined,
+    shift,
     label: shift ? describeShiftStart(shift, now, t) : t('common.today'),
     headline: shift ? formatTimeRange(shift.startAt, shift.endAt) : t(noShiftKey),
-    detail: shift ? `${shift.positionName} · ${shift.venueName}` : t('clock.card.noShiftHint'),
+    detail: shift ? joinDetails(shift.positionName, shift.venueName) : t('clock.card.noShiftHint'),
   };
 }

@@ -47,6 +47,12 @@ test('shows the running shift on the clock card', async () => {
   expect(screen.getByText('Bartender · Harbor Bar')).toBeOnTheScreen();
 });
 
+test("shows the running shift's note", async () => {
+  await renderHome([{ ...buildShift(-1, 'Bartender'), note: 'Private party upstairs' }]);
+
+  expect(await screen.findByText('“Private party upstairs”')).toBeOnTheScreen();
+});
+
 test("clocks in at the shift's venue without asking", async () => {
   await renderHome([buildShift(0.5, 'Bartender')]);
 

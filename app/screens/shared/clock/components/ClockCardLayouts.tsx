@@ -25,7 +25,7 @@ const appearances = {
 export function FullClockCard({ summary, isWaitingToSync, action }: Props) {
   const t = useTranslation();
   const { gradient, buttonVariant } = appearances[summary.state];
-  const hasTimeHeadline = summary.state === 'clockedOut' && summary.hasShift;
+  const hasTimeHeadline = summary.state === 'clockedOut' && summary.shift !== undefined;
   return (
     <GradientCard gradient={gradient}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
@@ -66,7 +66,7 @@ const timerStyle = { fontSize: 44, lineHeight: 54 };
 export function CompactClockCard({ summary, isWaitingToSync, action }: Props) {
   const t = useTranslation();
   const isStacked = useHasLargeText() || summary.state === 'clockOutMissed';
-  const hasNoShift = summary.state === 'clockedOut' && !summary.hasShift;
+  const hasNoShift = summary.state === 'clockedOut' && !summary.shift;
   const captions = {
     clockedOut: hasNoShift ? t('clock.status.clockedOut') : summary.detail,
     clockedIn: summary.label,
