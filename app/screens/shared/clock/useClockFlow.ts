@@ -9,6 +9,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useToast } from '../../../hooks/useToast';
 import { useTranslation } from '../../../i18n/useTranslation';
 import type { ClockEntry } from '../../../store/clockQueue/record';
+import { updatePreferences } from '../../../store/preferences';
 import { listClockInVenues } from '../../../utils/clockShift';
 import { countMinutes } from '../../../utils/date';
 import { formatDuration } from '../../../utils/formatter';
@@ -40,7 +41,7 @@ export function useClockFlow(shifts: Schemas['ShiftSummary'][]) {
   const toast = useToast();
   const { formatTime } = useFormatter();
   const { location } = useServices();
-  const { venues } = useProfile();
+  const { role, venues } = useProfile();
   const { recordEvent } = useClockActions();
   const [step, setStep] = useState<ClockStep>({ type: 'locating' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -61,6 +62,8 @@ export function useClockFlow(shifts: Schemas['ShiftSummary'][]) {
     const clientId = randomUUID();
     const entry = { clientId, venueId: venue.id, venueName: venue.name, clockInAt: new Date().toISOString() };
     await recordEvent({ type: 'clockIn', clientId, entry, fix });
+    // The report form then names this venue. A manager's selection also filters their other screens, so it stays.
+    if (role === 'staff') updatePreferences({ selectedVenueId: venue.id }).catch(() => undefined);
     toast.showSuccess(t('clock.toast.clockedIn', { venue: venue.name, time: formatTime(entry.clockInAt) }));
   }
 

@@ -8,6 +8,7 @@ import {
   renderWithLocation,
   startClockApi,
 } from '../../../../dev/testing/clockScreen';
+import { navigateTo } from '../../../../dev/testing/renderApp';
 import { getDateOf } from '../../../utils/date';
 
 const HOUR_MS = 3_600_000;
@@ -59,6 +60,16 @@ test("clocks in at the shift's venue without asking", async () => {
   await pressButton('Clock in');
 
   expect(await screen.findByText(/^Bartender · Harbor Bar · until/)).toBeOnTheScreen();
+});
+
+test('preselects the venue of a clock-in for a report', async () => {
+  await renderHome([buildShift(0.5, 'Bartender')]);
+  await pressButton('Clock in');
+  await findButton('Clock out');
+
+  await navigateTo('Tabs', { screen: 'Report' });
+
+  expect(await findButton('Venue: Harbor Bar')).toBeOnTheScreen();
 });
 
 test('lists the next three shifts', async () => {
