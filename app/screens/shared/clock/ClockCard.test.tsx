@@ -99,6 +99,15 @@ test.each([
   expect(location.openedSettings).toEqual([expectedPage]);
 });
 
+test('opens My hours for a correction if there is no fix', async () => {
+  await renderWithLocation(await startClockApi(), 'timeout');
+  await pressButton('Clock in');
+
+  await pressButton('My hours');
+
+  expect(await screen.findByRole('heading', { name: 'My hours' })).toBeOnTheScreen();
+});
+
 test('clocks in on a retry from the venue', async () => {
   const location = await renderWithLocation(await startClockApi(), 'far');
   await pressButton('Clock in');

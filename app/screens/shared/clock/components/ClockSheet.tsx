@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { Schemas } from '../../../../api/types';
@@ -17,9 +18,19 @@ import { LocationExplanationStep, LocationFailureStep } from './LocationSteps';
 /** One sheet for every step, so that it changes its content instead of closing and opening again. */
 export function ClockSheet({ flow }: { flow: ClockFlow }) {
   const t = useTranslation();
+  const navigation = useNavigation();
+
+  function openMyHours() {
+    flow.closeSheet();
+    navigation.navigate('MyHours');
+  }
+
   return (
     <Sheet isOpen={flow.isSheetOpen} accessibilityLabel={t('clock.title')} onClose={flow.closeSheet}>
       <StepContent flow={flow} />
+      {flow.step.type === 'timeout' && (
+        <Button variant="tinted" label={t('payroll.myHours')} onPress={openMyHours} />
+      )}
       {flow.step.type !== 'locating' && (
         <Button variant="secondary" label={t('common.close')} onPress={flow.closeSheet} />
       )}

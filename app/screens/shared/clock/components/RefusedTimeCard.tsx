@@ -30,6 +30,16 @@ export function RefusedTimeCard({ time }: { time: UnsentTime }) {
       </View>
       <Banner message={time.refusal} />
       <View className="flex-row flex-wrap gap-2">
+        <ConfirmButton
+          compact
+          variant="secondary"
+          label={t('common.discard.confirm')}
+          title={t('clock.refused.discardTitle')}
+          message={t('clock.refused.discardMessage')}
+          confirmLabel={t('clock.refused.discard')}
+          onConfirm={() => discardRefusedTime(clientId)}
+          className="grow"
+        />
         <Button
           compact
           variant="tinted"
@@ -42,16 +52,6 @@ export function RefusedTimeCard({ time }: { time: UnsentTime }) {
               clockOutAt,
             })
           }
-          className="grow"
-        />
-        <ConfirmButton
-          compact
-          variant="secondary"
-          label={t('common.discard.confirm')}
-          title={t('clock.refused.discardTitle')}
-          message={t('clock.refused.discardMessage')}
-          confirmLabel={t('clock.refused.discard')}
-          onConfirm={() => discardRefusedTime(clientId)}
           className="grow"
         />
       </View>
