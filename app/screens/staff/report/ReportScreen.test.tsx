@@ -262,6 +262,15 @@ describe('the queue', () => {
     await waitFor(() => expect(listUploadedValues(fakeApi, 'photos')).toHaveLength(1));
   });
 
+  test('warns before sign-out', async () => {
+    await queueReportOffline();
+    await navigateTo('Profile');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/1 report hasn’t been sent/)).toBeOnTheScreen();
+  });
+
   test('neither shows nor sends another user’s report', async () => {
     await queueReportOffline();
     screen.unmount();

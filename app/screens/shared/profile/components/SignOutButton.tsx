@@ -5,12 +5,14 @@ import { Button } from '../../../../components/Button';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { useAccount } from '../../../../hooks/useAccount';
 import { useUnsentClockEventCount } from '../../../../hooks/useClock';
+import { useQueuedReports } from '../../../../hooks/useQueuedReports';
 import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function SignOutButton() {
   const t = useTranslation();
   const { signOut } = useAccount();
-  const unsentCount = useUnsentClockEventCount();
+  const clockEventCount = useUnsentClockEventCount();
+  const reportCount = useQueuedReports().length;
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -30,8 +32,11 @@ export function SignOutButton() {
         onConfirm={signOut}
         onClose={() => setIsConfirming(false)}
       >
-        {unsentCount > 0 && (
-          <Banner tone="warning" message={t('clock.unsent.signOut', { count: unsentCount })} />
+        {clockEventCount > 0 && (
+          <Banner tone="warning" message={t('clock.unsent.signOut', { count: clockEventCount })} />
+        )}
+        {reportCount > 0 && (
+          <Banner tone="warning" message={t('reports.queue.signOut', { count: reportCount })} />
         )}
       </ConfirmSheet>
     </>
