@@ -23,7 +23,7 @@ test('an employee’s availability shows in the builder and warns', async ({ ope
   await openTab(staffPage, 'Requests');
   await staffPage.getByRole('button', { name: 'Availability' }).click();
   await staffPage.getByRole('button', { name: /Monday.*Any time/ }).click();
-  await staffPage.getByRole('radio', { name: 'Some hours' }).click();
+  await staffPage.getByRole('radio', { name: 'Partly' }).click();
   await getButton(staffPage, 'Save').click();
   await expect(staffPage.getByText('Availability saved')).toBeVisible();
   const page = await openApp(organization.accounts.manager);

@@ -75,3 +75,16 @@ test('shows a new notification after a live event', async () => {
 
   expect(await screen.findByText('Schedule published')).toBeOnTheScreen();
 });
+
+test('does not offer to mark notifications as read that could not be loaded', async () => {
+  const fakeApi = await startFakeApi();
+  addNotificationRoutes(fakeApi, [buildNotification()]);
+  fakeApi.fail('get', '/notifications', 403, { code: 'forbidden', message: 'Forbidden' });
+  await renderApp(fakeApi);
+  await screen.findByRole('button', { name: /1 unread/ });
+
+  await navigateTo('Notifications');
+
+  await screen.findByText('This couldn’t be loaded');
+  expect(screen.queryByRole('button', { name: 'Mark all as read' })).not.toBeOnTheScreen();
+});

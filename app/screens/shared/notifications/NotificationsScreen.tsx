@@ -26,7 +26,7 @@ export function NotificationsScreen() {
   return (
     <Screen
       header={<ScreenHeader title={t('notifications.title')} />}
-      footer={hasUnread && <MarkAllReadButton />}
+      footer={hasUnread && query.data !== undefined && <MarkAllReadButton />}
     >
       <PagedList
         query={query}
