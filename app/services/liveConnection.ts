@@ -4,6 +4,7 @@ import { refreshTokens } from '../api/tokenRefresh';
 import type { Schemas } from '../api/types';
 import { useConnectivity } from '../store/connectivity';
 import { useSession } from '../store/session';
+import { getRetryDelay } from '../utils/backoff';
 import type { LiveConnection, LiveListener } from './notificationTypes';
 
 const ALL_TOPICS = Object.values({
@@ -19,8 +20,7 @@ const ALL_TOPICS = Object.values({
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 /** The server sends a heartbeat every 25 s. */
 const IDLE_TIMEOUT_MS = 60_000;
-const MIN_RECONNECT_DELAY_MS = 1000;
-const MAX_RECONNECT_DELAY_MS = 30_000;
+const RECONNECT_BACKOFF = { firstDelayMs: 1000, maxDelayMs: 30_000 };
 
 /** Keeps one WebSocket open while it has listeners and the app is in the foreground. */
 export class WebSocketLiveConnection implements LiveConnection {
@@ -99,12 +99,9 @@ export class WebSocketLiveConnection implements LiveConnection {
     this.timer = setTimeout(() => this.scheduleReconnect(), IDLE_TIMEOUT_MS);
   }
 
-  /** The jitter spreads the reconnects after a server restart. */
   private scheduleReconnect() {
     this.closeSocket();
-    const maxDelayMs = Math.min(MAX_RECONNECT_DELAY_MS, MIN_RECONNECT_DELAY_MS * 2 ** this.failureCount);
-    this.failureCount += 1;
-    this.timer = setTimeout(() => this.openSocket(), maxDelayMs * (0.5 + Math.random() / 2));
+    this.timer = setTimeout(() => this.openSocket(), getRetryDelay(this.failureCount++, RECONNECT_BACKOFF));
   }
 
   private closeSocket() {

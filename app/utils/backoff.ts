@@ -1,7 +1,6 @@
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const QUEUE_BACKOFF = { firstDelayMs: 2000, maxDelayMs: 60_000 };
 
-/** The jitter keeps the phones of one venue from retrying together when its Wi-Fi returns. */
-export function getRetryDelay(failureCount: number) {
-  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS) * (0.5 + Math.random() / 2);
+/** Doubles with each failure. The jitter keeps phones from retrying together when the Wi-Fi or the server returns. */
+export function getRetryDelay(failureCount: number, { firstDelayMs, maxDelayMs } = QUEUE_BACKOFF) {
+  return Math.min(firstDelayMs * 2 ** failureCount, maxDelayMs) * (0.5 + Math.random() / 2);
 }

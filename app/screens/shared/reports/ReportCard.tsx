@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { Badge } from '../../../components/Badge';
 import { IconCircle } from '../../../components/IconCircle';
+import { CardHeader } from '../../../components/ListRow';
 import { Quote } from '../../../components/Quote';
 import { Text } from '../../../components/Text';
 import { useProfile } from '../../../context/ProfileContext';
@@ -26,19 +27,15 @@ export function ReportCard({ report }: { report: Schemas['IssueReport'] }) {
       onPress={() => navigation.navigate('ReportDetail', { reportId: report.id })}
       className="gap-3 rounded-2xl bg-surface p-4 active:opacity-70"
     >
-      <View className="flex-row items-center gap-3">
-        <IconCircle {...reportTypeAppearance[report.type]} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="label">{report.title}</Text>
-          <Text variant="caption" color="muted">
-            {joinDetails(
-              t(`reports.type.${report.type}`),
-              authorName,
-              profile.venues.length > 1 && report.venueName,
-            )}
-          </Text>
-        </View>
-      </View>
+      <CardHeader
+        leading={<IconCircle {...reportTypeAppearance[report.type]} />}
+        title={report.title}
+        subtitle={joinDetails(
+          t(`reports.type.${report.type}`),
+          authorName,
+          profile.venues.length > 1 && report.venueName,
+        )}
+      />
       {report.description ? (
         <Text color="muted" numberOfLines={2}>
           {report.description}

@@ -16,6 +16,7 @@ import { useTranslation } from '../../../../i18n/useTranslation';
 import { getShiftAppearance } from '../../../../theme/shiftAppearance';
 import { findTodayShift } from '../../../../utils/clockShift';
 import { getWeekStart } from '../../../../utils/date';
+import { joinDetails } from '../../../../utils/text';
 
 const NEXT_SHIFT_COUNT = 3;
 
@@ -69,7 +70,7 @@ function NextShiftList({ shifts }: { shifts: Schemas['ShiftSummary'][] }) {
           key={shift.id}
           leading={<DateBlock date={shift.date} isToday={shift.date === today} />}
           title={formatTimeRange(shift.startAt, shift.endAt)}
-          subtitle={`${shift.positionName} · ${shift.venueName}`}
+          subtitle={joinDetails(shift.positionName, shift.venueName)}
           trailing={
             shift.templateName && (
               <Badge

@@ -7,6 +7,7 @@ import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { Columns } from '../../../../components/Columns';
 import { IconCircle } from '../../../../components/IconCircle';
+import { CardHeader } from '../../../../components/ListRow';
 import { Text } from '../../../../components/Text';
 import { useServices } from '../../../../context/ServicesContext';
 import { useFormatter } from '../../../../hooks/useFormatter';
@@ -31,15 +32,11 @@ export function QueuedReportCard({ report }: { report: QueuedReport }) {
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <IconCircle {...reportTypeAppearance[report.type]} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="label">{report.title}</Text>
-          <Text variant="caption" color="muted">
-            {t(`reports.type.${report.type}`)}
-          </Text>
-        </View>
-      </View>
+      <CardHeader
+        leading={<IconCircle {...reportTypeAppearance[report.type]} />}
+        title={report.title}
+        subtitle={t(`reports.type.${report.type}`)}
+      />
       {report.photoKeys.length > 0 && (
         <View
           accessible
