@@ -139,7 +139,7 @@ describe('the draft', () => {
   }
 
   async function discardDraft() {
-    await pressButton('Discard');
+    await pressButton('Discard draft');
     await pressButton('Discard report');
     await screen.findByText('Photos · 0 of 4');
   }

@@ -58,7 +58,7 @@ export function QueuedReportCard({ report }: { report: QueuedReport }) {
             <Banner message={t('reports.queue.refused', { reason: report.refusalMessage })} />
           )}
           <Columns>
-            <DiscardReportButton onDiscard={() => removeReport(report)} />
+            <DiscardReportButton label={t('common.discard.confirm')} onDiscard={() => removeReport(report)} />
             <Button
               compact
               variant="tinted"

@@ -51,7 +51,7 @@ export function ReportFields({ control, draft, onDiscard }: Props) {
       />
       <FormTextField control={control} name="description" label={t('reports.form.description')} multiline />
       <PhotoField photoKeys={draft.photoKeys} />
-      {hasInput && <DiscardReportButton onDiscard={onDiscard} />}
+      {hasInput && <DiscardReportButton label={t('reports.form.discard')} onDiscard={onDiscard} />}
     </FormContent>
   );
 }
