@@ -83,7 +83,7 @@ func (p rowParser) parseRow(source record) Row {
 		EmployeeNumber: p.readCell(source.cells, fieldEmployeeNumber),
 	}}
 	errorsByField := map[string]error{}
-	person.RateCents, errorsByField[fieldRate] = parseRate(p.readCell(source.rawCells, fieldRate), p.currencyRemover)
+	person.RateCents, errorsByField[fieldRate] = parseRate(p.readCell(source.rawCells, fieldRate), p.readCell(source.cells, fieldRate), p.currencyRemover)
 	person.VenueIDs, errorsByField[fieldVenues] = p.venues.parseList(p.readCell(source.cells, fieldVenues))
 	person.PositionIDs, errorsByField[fieldPositions] = p.positions.parseList(p.readCell(source.cells, fieldPositions))
 	person.Role, errorsByField[fieldRole] = parseRole(p.readCell(source.cells, fieldRole))

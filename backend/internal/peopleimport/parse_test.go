@@ -159,6 +159,25 @@ func TestParse_WorkbookRoundsRateForDisplay_UsesStoredValue(t *testing.T) {
 	assert.Equal(t, new(int64(1230)), parseFirstRow(t, encodeWorkbook(t, workbook)).Person.RateCents)
 }
 
+func TestParse_WorkbookTurnedRateIntoDate_ReportsProblem(t *testing.T) {
+	for _, dateFormat := range []string{"dd\\. mmm", "d-mmm", "mmm-yy", "dd.mm.yyyy"} {
+		workbook := buildWorkbook(t, 46154)
+		setNumberFormat(t, workbook, "C3", dateFormat)
+
+		problems := parseFirstRow(t, encodeWorkbook(t, workbook)).Problems
+
+		require.Len(t, problems, 1, dateFormat)
+		assert.Equal(t, "error.import_rate_is_date", problems[0].Message.Key, dateFormat)
+	}
+}
+
+func TestParse_WorkbookWithFiveDigitRate_UsesStoredValue(t *testing.T) {
+	workbook := buildWorkbook(t, 46154)
+	setNumberFormat(t, workbook, "C3", `#,##0.00 "Rp"`)
+
+	assert.Equal(t, new(int64(4615400)), parseFirstRow(t, encodeWorkbook(t, workbook)).Person.RateCents)
+}
+
 func TestParse_WorkbookPadsEmployeeNumber_UsesDisplayedValue(t *testing.T) {
 	workbook := buildWorkbook(t, 12.5)
 	setNumberFormat(t, workbook, "D3", "000")

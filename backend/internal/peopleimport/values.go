@@ -26,6 +26,7 @@ const strictAmountLocale = "fr"
 var (
 	errAmbiguousRate   = apperror.New(apperror.Invalid, "import_ambiguous_rate")
 	errInvalidRate     = apperror.New(apperror.Invalid, "import_invalid_rate")
+	errRateIsDate      = apperror.New(apperror.Invalid, "import_rate_is_date")
 	errUnknownRole     = apperror.New(apperror.Invalid, "import_unknown_role")
 	errUnknownLanguage = apperror.New(apperror.Invalid, "import_unknown_language")
 	errUnknownVenue    = apperror.New(apperror.Invalid, "import_unknown_venue")
@@ -34,6 +35,8 @@ var (
 	listSeparatorPattern = regexp.MustCompile(`[,;|/\n]`)
 	// storedFloatPattern matches a float as XLSX can store it, such as 12.300000000000001 or 1.23E1.
 	storedFloatPattern = regexp.MustCompile(`^\d+(\.\d{10,}|(\.\d+)?[eE][-+]?\d+)$`)
+	// dateSerialPattern matches the number as which XLSX stores a date from 1927 on.
+	dateSerialPattern = regexp.MustCompile(`^\d{5}$`)
 	// invisiblePattern matches control characters besides white space, and the zero-width ones that pasting leaves behind.
 	invisiblePattern = regexp.MustCompile(`[\x00-\x08\x0e-\x1f\x7f\x{200b}\x{200e}\x{200f}\x{feff}]`)
 )
@@ -89,10 +92,14 @@ func newCurrencyRemover(currencyCode string) *strings.Replacer {
 	return strings.NewReplacer(replacements...)
 }
 
-// parseRate returns nil for empty text.
-func parseRate(text string, currencyRemover *strings.Replacer) (*int64, error) {
+// parseRate reads a cell's stored text, and returns nil if it is empty. displayedText is the cell in its number format.
+func parseRate(text, displayedText string, currencyRemover *strings.Replacer) (*int64, error) {
 	if text == "" {
 		return nil, nil
+	}
+	// A German spreadsheet turns a typed 12.5 into 12 May, and stores that as a number such as 46154.
+	if dateSerialPattern.MatchString(text) && !strings.Contains(foldText(displayedText), text) {
+		return nil, errRateIsDate
 	}
 	if storedFloatPattern.MatchString(text) {
 		value, _ := strconv.ParseFloat(text, 64)
