@@ -5,12 +5,13 @@ import type { Page } from '@playwright/test';
 import { expectNoAxeViolations } from './support/accessibility';
 import { API_URL } from './support/environment';
 import { callApi, expect, signIn } from './support/fixtures';
-import { test } from './support/productionServer';
+import { APP_STORE_URL, test } from './support/productionServer';
 import {
   addPerson,
   DESKTOP,
   setPassword,
   signInToWeb,
+  submitStalePersonForm,
   uploadPeople,
   visitOwnerPages,
 } from './support/webPlatform';
@@ -67,6 +68,7 @@ test('an empty database leads to a staff member signed in to the app', async ({
 
   await test.step('the staff member accepts the invitation and opens the app', async () => {
     await setPassword(page, await mailbox.waitForLink(staff.email), password);
+    await expect(page.getByRole('link', { name: 'App Store' })).toHaveAttribute('href', APP_STORE_URL);
     const app = await openApp(undefined, {
       viewport: { width: 390, height: 844 },
       query: { apiUrl: productionServer.url },
@@ -97,6 +99,17 @@ test('a confirmed import invites the people in the file', async ({ page, organiz
   await page.getByRole('button', { name: 'Import and invite 1 person' }).click();
 
   await expect(page.getByRole('row', { name: 'Łucja Żak' })).toContainText('Invited');
+});
+
+test('a refused stale save can be repeated, and keeps both edits', async ({ page, demoOrganization }) => {
+  await signInToWeb(page, demoOrganization.accounts.owner);
+  await submitStalePersonForm(page, demoOrganization.accounts.staff.id);
+
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  await page.getByRole('link', { name: 'Ana Ruiz Ortega' }).click();
+  await expect(page.getByLabel('Employee number')).toHaveValue('E-77');
+  await expect(page.getByRole('checkbox', { name: 'Corner Café' })).not.toBeChecked();
 });
 
 test('an invalid form moves the focus to its first error', async ({ page, organization }) => {

@@ -1,6 +1,6 @@
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
-import { captureScreen, setAccountLocale, SMALL_PHONE } from '../support/screenshots';
+import { captureImage, captureScreen, setAccountLocale, SMALL_PHONE } from '../support/screenshots';
 import { DESKTOP, signInToWeb, visitOwnerPages } from '../support/webPlatform';
 
 test.describe('desktop', () => {
@@ -15,7 +15,7 @@ test.describe('desktop', () => {
 });
 
 test.describe('small phone', () => {
-  test.use(SMALL_PHONE);
+  test.use({ ...SMALL_PHONE, locale: 'de-DE' });
 
   test('web platform in German', async ({ page, demoOrganization: { accounts } }) => {
     await setAccountLocale(accounts.owner, 'de');
@@ -25,5 +25,15 @@ test.describe('small phone', () => {
     await page.getByRole('button', { name: 'Menü' }).click();
     await captureScreen(page, 'web-phone-menu');
     await visitOwnerPages(page, accounts.staff, (name) => captureScreen(page, `web-phone-${name}`));
+  });
+});
+
+test.describe('small phone in Greek', () => {
+  test.use({ ...SMALL_PHONE, locale: 'el-GR' });
+
+  test('web platform in Greek', async ({ page, demoOrganization: { accounts } }) => {
+    await setAccountLocale(accounts.owner, 'el');
+    await signInToWeb(page, accounts.owner);
+    await visitOwnerPages(page, accounts.staff, (name) => captureImage(page, `web-phone-el-${name}`));
   });
 });

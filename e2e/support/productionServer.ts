@@ -13,6 +13,8 @@ import { SMTPServer } from 'smtp-server';
 import { DATABASE_URL } from './environment';
 import { expect, test as baseTest } from './fixtures';
 
+export const APP_STORE_URL = 'https://store.example/tapshift';
+
 const runCommand = promisify(execFile);
 
 interface Mailbox {
@@ -96,6 +98,7 @@ export const test = baseTest.extend<Fixtures>({
         DATABASE_URL: emptyDatabaseUrl,
         LISTEN_ADDR: listenAddress,
         PUBLIC_URL: url,
+        APP_STORE_URL,
         TOKEN_SECRET: randomBytes(32).toString('hex'),
         SMTP_HOST: '127.0.0.1',
         SMTP_PORT: String(mailbox.port),

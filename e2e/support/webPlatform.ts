@@ -54,6 +54,20 @@ export async function uploadPeople(page: Page, csv: string) {
   await expect(page.locator('.figures')).toBeVisible();
 }
 
+/** Changes the person in a second tab, and then saves the form that `page` loaded before that. */
+export async function submitStalePersonForm(page: Page, userId: string) {
+  const otherTab = await page.context().newPage();
+  for (const tab of [page, otherTab]) await tab.goto(`${API_URL}/admin/people/${userId}`);
+  await otherTab.locator('#displayName').fill('Ana Ruiz Ortega');
+  await otherTab.locator('[type=checkbox][name=venueIds]').last().uncheck();
+  await otherTab.locator('#displayName').press('Enter');
+  await expect(otherTab.getByRole('status')).toBeVisible();
+  await otherTab.close();
+  await page.locator('#employeeNumber').fill('E-77');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toBeVisible();
+}
+
 /** Opens each page that an owner can reach, and calls `visit` on it with a name for the page. */
 export async function visitOwnerPages(page: Page, staff: Account, visit: (name: string) => Promise<void>) {
   const pathsByName = {
@@ -71,11 +85,23 @@ export async function visitOwnerPages(page: Page, staff: Account, visit: (name: 
     payroll: 'payroll',
     start: 'start',
     account: 'account',
+    'not-found': 'unknown',
+    'forgot-password': 'forgot-password',
   };
   for (const [name, path] of Object.entries(pathsByName)) {
     await page.goto(`${API_URL}/admin/${path}`);
     await visit(name);
   }
+
+  for (const name of ['venue', 'position', 'shift-template']) {
+    await page.goto(`${API_URL}/admin/${name}s`);
+    await page.locator('.row-link').first().click();
+    await expect(page.locator('[name=original]')).toBeAttached();
+    await visit(`${name}-edit`);
+  }
+
+  await submitStalePersonForm(page, staff.id);
+  await visit('person-stale');
 
   await page.goto(`${API_URL}/admin/people/new`);
   await page.locator('#displayName').press('Enter');
@@ -92,6 +118,11 @@ export async function visitOwnerPages(page: Page, staff: Account, visit: (name: 
 
   await page.goto(invitationLink);
   await visit('set-password');
+
+  await page.locator('#newPassword').fill(randomUUID());
+  await page.keyboard.press('Enter');
+  await expect(page.locator('.alert.success')).toBeVisible();
+  await visit('password-saved');
 
   await page.goto(`${API_URL}/admin/audit-log`);
   await visit('audit-log');

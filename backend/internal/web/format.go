@@ -13,6 +13,7 @@ import (
 	"tapshift/backend/internal/calendar"
 	"tapshift/backend/internal/i18n"
 	"tapshift/backend/internal/money"
+	"tapshift/backend/internal/organization"
 )
 
 var twelveHourLanguageTags = []string{"en-US", "en-CA", "en-AU", "en-NZ", "en-IN", "en-PH"}
@@ -40,6 +41,14 @@ func (c *requestContext) uses12HourClock() bool {
 
 func (f formatter) FormatMoney(cents int64) string {
 	return money.FormatCents(cents, f.profile.Organization.Currency, f.localizer.Locale)
+}
+
+// FormatRate returns today's hourly rate, or a dash for an unpaid owner.
+func (f formatter) FormatRate(person organization.Person) string {
+	if person.Role == api.RoleOwner && person.RateCents == 0 {
+		return "–"
+	}
+	return f.FormatMoney(person.RateCents)
 }
 
 func (f formatter) FormatDate(date calendar.Date) string { return f.localizer.FormatDate(date) }

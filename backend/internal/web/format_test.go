@@ -9,6 +9,8 @@ import (
 	"tapshift/backend/internal/testkit"
 )
 
+const eveningTimes = "li:has(.evening) .hint"
+
 func TestTimes_BrowserLanguage_SelectsClock(t *testing.T) {
 	t.Parallel()
 	f := testkit.NewServer(t).CreateFixture()
@@ -22,7 +24,7 @@ func TestTimes_BrowserLanguage_SelectsClock(t *testing.T) {
 	} {
 		b.header.Set("Accept-Language", acceptLanguage)
 
-		assert.Equal(t, expected, b.get("/admin/shift-templates").getText(".badge.evening"), acceptLanguage)
+		assert.Equal(t, expected, b.get("/admin/shift-templates").getText(eveningTimes), acceptLanguage)
 	}
 }
 
@@ -33,5 +35,5 @@ func TestTimes_GermanPageInAmericanBrowser_Use24HourClock(t *testing.T) {
 	b.header.Set("Accept-Language", "en-US")
 	b.post("/admin/account", url.Values{"locale": {"de"}})
 
-	assert.Equal(t, "18:00–02:00", b.get("/admin/shift-templates").getText(".badge.evening"))
+	assert.Equal(t, "18:00–02:00", b.get("/admin/shift-templates").getText(eveningTimes))
 }

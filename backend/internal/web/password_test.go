@@ -104,3 +104,14 @@ func TestForgotPassword_UnknownEmail_ShowsSameConfirmation(t *testing.T) {
 
 	assert.Equal(t, "Check your inbox", page.getText("h1"))
 }
+
+func TestAccountPage_PasswordLinkRequested_SendsItToOwnAddress(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+	f.StartWorkers()
+
+	page := newSignedInBrowser(f, f.Manager).post("/admin/account/password-link", nil)
+
+	assert.Contains(t, page.getText("[role=status]"), "The link is on its way.")
+	assert.Equal(t, f.Manager.Email, f.WaitForMail().To)
+}

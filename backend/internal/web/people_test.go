@@ -66,6 +66,26 @@ func TestPeoplePage_PersonAtOtherVenueToo_HidesThatVenuesName(t *testing.T) {
 	assert.Equal(t, "Harbor Bar, +1", page.getText("td[data-label=Venues]"))
 }
 
+func TestPeoplePage_OwnerWithoutRate_ShowsDash(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+
+	page := newSignedInBrowser(f, f.Owner).get("/admin/people?role=owner")
+
+	assert.Equal(t, "–", page.getText("td[data-label='Hourly rate']"))
+}
+
+func TestAddPeoplePages_NoVenue_LinkToNewVenue(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+	f.Exec(`DELETE FROM user_venues; DELETE FROM venues`)
+	b := newSignedInBrowser(f, f.Owner)
+
+	for _, path := range []string{"/admin/people/new", "/admin/people/import"} {
+		assert.Equal(t, "/admin/venues/new", b.get(path).Find(".alert a").AttrOr("href", ""), path)
+	}
+}
+
 func TestInvitationLink_InvitedPerson_OpensSetPasswordPage(t *testing.T) {
 	t.Parallel()
 	f := testkit.NewServer(t).CreateFixture()

@@ -26,6 +26,7 @@ func (s *site) buildRouter() *http.ServeMux {
 	addOwnerRoute("GET /admin/start", s.showChecklist)
 	addManagerRoute("GET /admin/account", s.showAccount)
 	addManagerRoute("POST /admin/account", s.updateLanguage)
+	addManagerRoute("POST /admin/account/password-link", s.sendOwnPasswordLink)
 	addManagerRoute("POST /admin/sign-out", s.signOut)
 
 	addManagerRoute("GET /admin/people", s.listPeople)

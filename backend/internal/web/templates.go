@@ -36,6 +36,7 @@ func buildTemplateFuncs(localizer i18n.Localizer) template.FuncMap {
 		"t":               func(key string, params ...any) string { return localizer.Translate(key, buildMap(params...)) },
 		"dict":            buildMap,
 		"staticURL":       getStaticURL,
+		"languageName":    getLanguageName,
 		"languageOptions": listLanguageOptions,
 		"coordinates":     formatCoordinates,
 		"templateMinutes": organization.GetTemplateMinutes,

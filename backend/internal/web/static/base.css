@@ -92,6 +92,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: break-word;
+  text-wrap: pretty;
 }
 
 h1 {
@@ -103,6 +104,11 @@ h1 {
 
 h2 {
   font-size: 1.125rem;
+  font-weight: 600;
+}
+
+h3 {
+  font-size: 1rem;
   font-weight: 600;
 }
 

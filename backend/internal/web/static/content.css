@@ -18,6 +18,7 @@
 }
 .alert-body {
   display: grid;
+  flex: 1;
   gap: 0.5rem;
   font-weight: 400;
 }
@@ -94,6 +95,10 @@
   padding-block: 0.625rem;
 }
 .list > li + li {
+  border-top: 1px solid var(--border);
+}
+.list + form > h3 {
+  padding-top: 1rem;
   border-top: 1px solid var(--border);
 }
 .list .identity {
@@ -210,6 +215,11 @@ tr:has(.row-link):hover {
 
 /* On a phone each row becomes a block, and each cell shows its column's label. */
 @media (max-width: 46rem) {
+  .page-header form {
+    display: flex;
+  }
+  a.choice,
+  .page-header form,
   .page-header .actions,
   .page-header .button {
     flex-grow: 1;

@@ -71,27 +71,23 @@ select[aria-invalid] {
   outline-color: var(--danger);
 }
 
-/* Two gradients draw the arrow in the text colour. */
 select {
   padding-right: 2.5rem;
   appearance: none;
-  background:
-    linear-gradient(45deg, transparent 50%, currentColor 50%) right 21px center / 5px 5px no-repeat,
-    linear-gradient(135deg, currentColor 50%, transparent 50%) right 16px center / 5px 5px no-repeat,
-    var(--surface);
+  background: url('chevron-down.svg') right 0.875rem center / 1rem no-repeat var(--surface);
   text-overflow: ellipsis;
 }
 
 input[type='file'] {
   height: auto;
-  padding: 1.5rem;
+  padding: clamp(0.5rem, 2vw, 1.5rem);
   border: 2px dashed var(--control-border);
   cursor: pointer;
 }
 input::file-selector-button {
   min-height: 2.75rem;
-  margin-right: 1rem;
-  padding: 0 1rem;
+  margin-right: 0.625rem;
+  padding: 0 0.875rem;
   border: 0;
   border-radius: var(--control-radius);
   background: var(--primary-tint);
@@ -162,9 +158,6 @@ input::file-selector-button {
   gap: 0.5rem;
 }
 .choice {
-  background: var(--surface);
-  color: inherit;
-  text-decoration: none;
   display: inline-flex;
   min-height: 2.75rem;
   align-items: center;
@@ -172,7 +165,10 @@ input::file-selector-button {
   padding: 0.25rem 0.875rem;
   border: 1px solid var(--control-border);
   border-radius: var(--control-radius);
+  background: var(--surface);
+  color: inherit;
   font-weight: 500;
+  text-decoration: none;
   cursor: pointer;
 }
 .choice:has(:checked),
@@ -187,6 +183,15 @@ input::file-selector-button {
   flex: none;
   accent-color: var(--button);
 }
+.choice input:not(:checked) {
+  padding: 0;
+  border: 1.5px solid var(--muted);
+  border-radius: 4px;
+  appearance: none;
+}
+.choice input[type='radio']:not(:checked) {
+  border-radius: 50%;
+}
 
 .filters {
   display: flex;
@@ -200,10 +205,14 @@ input::file-selector-button {
 .filters .field {
   flex: 1 1 9rem;
 }
+.filters .field:has(select) {
+  flex-basis: auto;
+}
 
 @media (min-width: 62rem) {
   .filters .search {
-    flex: 0 1 22rem;
+    max-width: 22rem;
+    flex-basis: 12rem;
   }
   .filters .field {
     max-width: 14rem;

@@ -74,8 +74,8 @@
   width: min(18rem, 88vw);
   height: 100dvh;
   flex-direction: column;
-  gap: 1.5rem;
-  padding: 1.75rem 0.875rem 1rem;
+  gap: clamp(0.5rem, 2vw, 1.5rem);
+  padding: clamp(0.5rem, 2vw, 1.75rem) 0.875rem clamp(0.5rem, 2vw, 1rem);
   border: 0;
   border-right: 1px solid var(--border);
   background: var(--surface);

@@ -61,11 +61,21 @@
   {{template "input" dict "Form" .Form "Name" "email" "Label" (t "web.field.email") "Type" "email" "IsReadOnly" .IsEmailReadOnly "Hint" (and .IsEmailReadOnly (t "error.email_needs_owner"))}}
   {{template "choices" dict "Form" .Form "Name" "role" "Label" (t "web.field.role") "Type" "radio" "Options" .Options.Roles "Hint" (t "web.person.roleHint")}}
   {{template "choices" dict "Form" .Form "Name" "venueIds" "Label" (t "web.field.venueIds") "Type" "checkbox" "Options" .Options.Venues "Hint" (and (not .Options.Venues) (t "web.venues.emptyTitle"))}}
-  {{template "choices" dict "Form" .Form "Name" "positionIds" "Label" (t "web.field.positionIds") "Type" "checkbox" "Options" .Options.Positions}}
+  {{template "choices" dict "Form" .Form "Name" "positionIds" "Label" (t "web.field.positionIds") "Type" "checkbox" "Options" .Options.Positions "Hint" (t "web.person.positionsHint")}}
   <div class="field-row">
     {{template "input" dict "Form" .Form "Name" "employeeNumber" "Label" (t "web.field.employeeNumber") "IsOptional" true}}
     {{template "select" dict "Form" .Form "Name" "locale" "Label" (t "web.field.locale") "Options" languageOptions "EmptyLabel" (t "web.person.deviceLanguage")}}
   </div>
+{{end}}
+
+{{/* Staff and managers cannot be added before the first venue. */}}
+{{define "missingVenue"}}
+  {{if and .Actor.IsOwner (not .Profile.Venues)}}
+    <p class="alert info narrow">
+      {{template "icon" "information-circle"}}
+      <span>{{t "web.person.venueFirst"}} <a href="/admin/venues/new">{{t "web.venues.add"}}</a></span>
+    </p>
+  {{end}}
 {{end}}
 
 {{define "importForm"}}

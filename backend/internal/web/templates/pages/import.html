@@ -1,6 +1,7 @@
 {{define "subtitle"}}<p class="muted">{{t "web.import.intro"}}</p>{{end}}
 
 {{define "content"}}
+  {{template "missingVenue" .}}
   <div class="columns">
     {{template "importForm" .}}
     <section class="card stack">

@@ -45,7 +45,7 @@
         <tbody>
           {{range .}}
             <tr>
-              <th scope="row"><strong>{{.Person.DisplayName}}</strong><p class="hint">{{.Person.Email}}{{with .Person.EmployeeNumber}} · {{.}}{{end}}{{with .Person.Locale}} · {{.}}{{end}}</p></th>
+              <th scope="row"><strong>{{.Person.DisplayName}}</strong><p class="hint">{{.Person.Email}}{{with .Person.EmployeeNumber}} · {{.}}{{end}}{{with .Person.Locale}} · {{languageName .}}{{end}}</p></th>
               <td data-label="{{t "web.field.role"}}">{{t (print "web.value." .Person.Role)}}</td>
               <td data-label="{{t "web.field.venueIds"}}">{{$.FormatVenues .Person.VenueIDs}}</td>
               <td data-label="{{t "web.field.positionIds"}}">{{$.FormatPositions .Person.PositionIDs}}</td>

@@ -31,6 +31,7 @@
         {{end}}
       </ul>
       <form method="post" action="/admin/organization/overtime-rules" class="stack" novalidate>
+        <h3>{{t "web.overtime.new"}}</h3>
         <div class="field-row">
           {{template "input" dict "Form" .Form "Name" "thresholdMinutes" "Label" (t "web.field.thresholdMinutes") "InputMode" "decimal"}}
           {{template "input" dict "Form" .Form "Name" "multiplierPercent" "Label" (t "web.field.multiplierPercent") "InputMode" "decimal"}}

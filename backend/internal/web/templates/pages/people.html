@@ -1,4 +1,6 @@
-{{define "subtitle"}}<p class="muted">{{t "web.people.summary" "Active" .Data.ActiveCount "Count" .Data.VenueCount}}</p>{{end}}
+{{define "subtitle"}}
+  {{if .Data.VenueCount}}<p class="muted">{{t "web.people.summary" "Active" .Data.ActiveCount "Count" .Data.VenueCount}}</p>{{end}}
+{{end}}
 
 {{define "actions"}}
   <div class="actions">
@@ -39,7 +41,7 @@
               <td data-label="{{t "web.field.role"}}">{{t (print "web.value." .Role)}}</td>
               <td data-label="{{t "web.field.venueIds"}}">{{if eq .Role "owner"}}{{t "web.common.allVenues"}}{{else}}{{$.FormatVenues .VenueIDs}}{{end}}</td>
               <td data-label="{{t "web.field.positionIds"}}">{{$.FormatPositions .PositionIDs}}</td>
-              <td data-label="{{t "web.field.rateCents"}}" class="number">{{$.FormatMoney .RateCents}}</td>
+              <td data-label="{{t "web.field.rateCents"}}" class="number">{{$.FormatRate .}}</td>
               <td data-label="{{t "web.field.status"}}">{{template "personStatus" .Status}}</td>
             </tr>
           {{end}}

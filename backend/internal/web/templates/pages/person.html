@@ -1,11 +1,8 @@
-{{define "subtitle"}}<p class="muted">{{template "personStatus" .Data.Status}} {{t (print "web.value." .Data.Role)}} · {{.Data.Email}}</p>{{end}}
+{{define "subtitle"}}<p class="muted">{{template "personStatus" .Data.Status}} {{t (print "web.value." .Data.Role)}}</p>{{end}}
 
 {{define "actions"}}
-  {{if not .Data.CanChangeEmployment}}
-  {{else if eq .Data.Status "inactive"}}
+  {{if and .Data.CanChangeEmployment (eq .Data.Status "inactive")}}
     <form method="post" action="/admin/people/{{.Data.ID}}/reactivate"><button class="button primary">{{t "web.person.reactivate"}}</button></form>
-  {{else}}
-    <a class="button danger" href="/admin/people/{{.Data.ID}}/deactivate">{{t "web.person.deactivate"}}</a>
   {{end}}
 {{end}}
 
@@ -23,6 +20,7 @@
       <section class="card stack">
         <h2>{{t "web.common.details"}}</h2>
         <ul class="list">
+          <li><span class="muted">{{t "web.field.email"}}</span>{{.Data.Email}}</li>
           <li><span class="muted">{{t "web.field.venueIds"}}</span>{{.FormatVenues .Data.VenueIDs}}</li>
           <li><span class="muted">{{t "web.field.positionIds"}}</span>{{or (.FormatPositions .Data.PositionIDs) "–"}}</li>
           <li><span class="muted">{{t "web.field.employeeNumber"}}</span>{{or .Data.EmployeeNumber "–"}}</li>
@@ -30,7 +28,15 @@
         <p class="alert info">{{template "icon" "lock-closed"}}{{t "web.person.readOnly"}}</p>
       </section>
     {{end}}
-    {{template "rates" .}}
+    <div class="stack">
+      {{template "rates" .}}
+      {{if and .Data.CanChangeEmployment (ne .Data.Status "inactive")}}
+        <section class="card stack">
+          <div><h2>{{t "web.person.leaving"}}</h2><p class="muted">{{t "web.deactivate.text"}}</p></div>
+          <div class="actions"><a class="button danger" href="/admin/people/{{.Data.ID}}/deactivate">{{t "web.person.deactivate"}}</a></div>
+        </section>
+      {{end}}
+    </div>
   </div>
 {{end}}
 
@@ -53,7 +59,7 @@
 
 {{define "rates"}}
   <section class="card stack">
-    <div><h2>{{t "web.field.rateCents"}}</h2><p class="figure">{{.FormatMoney .Data.RateCents}}</p></div>
+    <div><h2>{{t "web.field.rateCents"}}</h2><p class="figure">{{.FormatRate .Data.Person}}</p></div>
     {{with .Data.Rates}}
       <ul class="list">
         {{range .}}

@@ -8,10 +8,10 @@
           <span class="avatar {{.Name}}">{{template "icon" "time"}}</span>
           <div>
             <a class="row-link" href="/admin/shift-templates/{{.ID}}">{{t (print "web.value." .Name)}}</a>
-            <p class="hint">{{t "web.templates.length" "Duration" ($.FormatMinutes (templateMinutes .Start .End))}}</p>
+            <p class="hint">{{$.FormatTimeOfDay .Start}}–{{$.FormatTimeOfDay .End}}</p>
           </div>
         </div>
-        <span class="badge number {{.Name}}">{{$.FormatTimeOfDay .Start}}–{{$.FormatTimeOfDay .End}}</span>
+        <span class="badge number {{.Name}}">{{t "web.templates.length" "Duration" ($.FormatMinutes (templateMinutes .Start .End))}}</span>
         {{template "icon" "chevron-forward"}}
       </li>
     {{end}}
