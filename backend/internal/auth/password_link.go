@@ -47,7 +47,7 @@ func (s *Service) IssuePasswordLink(ctx context.Context, querier postgres.Querie
 // IssueResetLink returns a reset link for the active account with the given e-mail address.
 // It is for operators, who use it when mail is down.
 func (s *Service) IssueResetLink(ctx context.Context, email string) (string, error) {
-	user, err := findActiveAccount(ctx, s.DB, NormalizeEmail(email))
+	user, err := postgres.QueryRow[account](ctx, s.DB, `SELECT id FROM users WHERE email = $1 AND active`, NormalizeEmail(email))
 	if err != nil {
 		return "", fmt.Errorf("find active account %q: %w", email, err)
 	}
@@ -88,10 +88,6 @@ func RevokePasswordLinks(ctx context.Context, tx *postgres.Tx, userID uuid.UUID)
 		return fmt.Errorf("revoke password links: %w", err)
 	}
 	return nil
-}
-
-func findActiveAccount(ctx context.Context, querier postgres.Querier, email string) (account, error) {
-	return postgres.QueryRow[account](ctx, querier, `SELECT id FROM users WHERE email = $1 AND active`, email)
 }
 
 func hashToken(token string) []byte {

@@ -38,7 +38,7 @@ func (s *Service) RequestPasswordReset(ctx context.Context, request api.ForgotPa
 		return err
 	}
 	err = s.DB.RunInTransaction(ctx, func(tx *postgres.Tx) error {
-		return s.EnqueuePasswordMail(ctx, tx, request.Email, PurposeReset)
+		return s.Jobs.Enqueue(ctx, tx, passwordMailArgs{Email: request.Email, Purpose: PurposeReset, FallbackLocale: i18n.FromContext(ctx).Locale})
 	})
 	if err != nil {
 		releaseAttempt()
@@ -46,13 +46,8 @@ func (s *Service) RequestPasswordReset(ctx context.Context, request api.ForgotPa
 	return err
 }
 
-// EnqueuePasswordMail queues an e-mail with a set-password link for the account with the normalized address.
-func (s *Service) EnqueuePasswordMail(ctx context.Context, tx *postgres.Tx, email string, purpose LinkPurpose) error {
-	return s.Jobs.Enqueue(ctx, tx, passwordMailArgs{Email: email, Purpose: purpose, FallbackLocale: i18n.FromContext(ctx).Locale})
-}
-
 // EnqueueInvitations queues an invitation for each account with one of the normalized addresses.
-func (s *Service) EnqueueInvitations(ctx context.Context, tx *postgres.Tx, emails []string) error {
+func (s *Service) EnqueueInvitations(ctx context.Context, tx *postgres.Tx, emails ...string) error {
 	fallbackLocale := i18n.FromContext(ctx).Locale
 	argsList := make([]river.JobArgs, len(emails))
 	for index, email := range emails {

@@ -14,7 +14,7 @@ import (
 func sendInvitation(fixture *testkit.Fixture) (body string) {
 	ctx := fixture.T.Context()
 	require.NoError(fixture.T, fixture.DB.RunInTransaction(ctx, func(tx *postgres.Tx) error {
-		return fixture.Services.Auth.EnqueueInvitations(ctx, tx, []string{fixture.Staff.Email})
+		return fixture.Services.Auth.EnqueueInvitations(ctx, tx, fixture.Staff.Email)
 	}))
 	fixture.StartWorkers()
 	return fixture.WaitForMail().Body

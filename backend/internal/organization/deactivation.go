@@ -90,7 +90,7 @@ func (s *Service) ReactivatePerson(ctx context.Context, actor access.Actor, user
 			return err
 		}
 		if !person.IsActivated {
-			if err := s.auth.EnqueuePasswordMail(ctx, tx, person.Email, auth.PurposeInvitation); err != nil {
+			if err := s.auth.EnqueueInvitations(ctx, tx, person.Email); err != nil {
 				return err
 			}
 		}

@@ -18,7 +18,7 @@ func (s *Service) ResendInvitation(ctx context.Context, actor access.Actor, user
 		if err != nil {
 			return err
 		}
-		if err := s.auth.EnqueuePasswordMail(ctx, tx, person.Email, auth.PurposeInvitation); err != nil {
+		if err := s.auth.EnqueueInvitations(ctx, tx, person.Email); err != nil {
 			return err
 		}
 		return s.auditChange(ctx, tx, actor, change{entityType: "user", entityID: userID, action: "resendInvitation"})

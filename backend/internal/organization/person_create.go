@@ -189,5 +189,5 @@ func (s *Service) insertPeople(ctx context.Context, tx *postgres.Tx, actor acces
 	if err := audit.WriteRecords(ctx, tx, records); err != nil {
 		return nil, err
 	}
-	return userIDs, s.auth.EnqueueInvitations(ctx, tx, emails)
+	return userIDs, s.auth.EnqueueInvitations(ctx, tx, emails...)
 }

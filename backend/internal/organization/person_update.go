@@ -138,5 +138,5 @@ func (s *Service) replacePasswordLinks(ctx context.Context, tx *postgres.Tx, per
 	if person.Status != StatusInvited {
 		return nil
 	}
-	return s.auth.EnqueuePasswordMail(ctx, tx, after.Email, auth.PurposeInvitation)
+	return s.auth.EnqueueInvitations(ctx, tx, after.Email)
 }

@@ -30,21 +30,29 @@ func renderForgotPassword(c *requestContext, f *form) error {
 	return c.render(page{Template: "forgot_password", Title: c.translate("web.forgot.title"), Form: f})
 }
 
-func (s *site) showSetPassword(c *requestContext) error {
-	account, err := s.Auth.FindLinkAccount(c.Context(), c.FormValue("token"))
-	if err != nil {
-		return renderLinkError(c, err)
+// requirePasswordLink finds the account of the request's token before handle, and switches to its
+// language. It offers a new link in place of an unusable one.
+func (s *site) requirePasswordLink(handle func(*requestContext, auth.LinkAccount) error) handlerFunc {
+	return func(c *requestContext) error {
+		account, err := s.Auth.FindLinkAccount(c.Context(), c.FormValue("token"))
+		if errors.Is(err, auth.ErrInvalidPasswordToken) {
+			f := c.newForm(nil)
+			f.addError(err)
+			return c.render(page{Template: "forgot_password", Title: c.translate("web.forgot.newLinkTitle"), Form: f, Status: http.StatusGone})
+		}
+		if err != nil {
+			return err
+		}
+		c.setLocale(account.Locale)
+		return handle(c, account)
 	}
-	c.setLocale(account.Locale)
+}
+
+func (s *site) showSetPassword(c *requestContext, account auth.LinkAccount) error {
 	return renderSetPassword(c, account, c.newForm(c.Form))
 }
 
-func (s *site) setPassword(c *requestContext) error {
-	account, err := s.Auth.FindLinkAccount(c.Context(), c.FormValue("token"))
-	if err != nil {
-		return renderLinkError(c, err)
-	}
-	c.setLocale(account.Locale)
+func (s *site) setPassword(c *requestContext, account auth.LinkAccount) error {
 	f := c.newForm(c.PostForm)
 	f.addError(s.Auth.SetPassword(c.Context(), f.Get("token"), f.Get("newPassword")))
 	if f.HasErrors() {
@@ -56,14 +64,4 @@ func (s *site) setPassword(c *requestContext) error {
 
 func renderSetPassword(c *requestContext, account auth.LinkAccount, f *form) error {
 	return c.render(page{Template: "set_password", Title: c.translate("web.password.title"), Form: f, Data: account})
-}
-
-// renderLinkError offers a new link in place of an unusable one.
-func renderLinkError(c *requestContext, err error) error {
-	if !errors.Is(err, auth.ErrInvalidPasswordToken) {
-		return err
-	}
-	f := c.newForm(nil)
-	f.addError(err)
-	return c.render(page{Template: "forgot_password", Title: c.translate("web.forgot.newLinkTitle"), Form: f, Status: http.StatusGone})
 }

@@ -19,8 +19,8 @@ func (s *site) buildRouter() *http.ServeMux {
 	addPublicRoute("POST "+signInPath, s.signIn)
 	addPublicRoute("GET /admin/forgot-password", s.showForgotPassword)
 	addPublicRoute("POST /admin/forgot-password", s.requestPasswordReset)
-	addPublicRoute("GET "+auth.SetPasswordPath, s.showSetPassword)
-	addPublicRoute("POST "+auth.SetPasswordPath, s.setPassword)
+	addPublicRoute("GET "+auth.SetPasswordPath, s.requirePasswordLink(s.showSetPassword))
+	addPublicRoute("POST "+auth.SetPasswordPath, s.requirePasswordLink(s.setPassword))
 
 	addManagerRoute("GET /admin/{$}", s.redirectToFirstPage)
 	addOwnerRoute("GET /admin/start", s.showChecklist)
