@@ -101,14 +101,13 @@ func (s *Service) recordCostChange(ctx context.Context, tx *postgres.Tx, actor a
 	return s.auditChange(ctx, tx, actor, made)
 }
 
-// pinUnpaidWork stores the implicit rate 0 of an owner who has no rate and worked before effectiveFrom.
-// Without it, their first rate would also price that work.
+// pinUnpaidWork stores the implicit rate 0 of an owner who has no rate yet. Without it, their first
+// rate would also price work before effectiveFrom, including entries that are added later.
 func pinUnpaidWork(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, effectiveFrom calendar.Date) error {
 	_, err := tx.Exec(ctx, `
 		INSERT INTO hourly_rates (user_id, effective_from, rate_cents)
-		SELECT $1, min(work_date), 0 FROM time_entries
-		WHERE user_id = $1 AND status <> 'voided' AND NOT EXISTS (SELECT FROM hourly_rates WHERE user_id = $1)
-		HAVING min(work_date) < $2`, userID, effectiveFrom)
+		SELECT $1, least(min(work_date), $2), 0 FROM time_entries WHERE user_id = $1 AND status <> 'voided'
+		HAVING NOT EXISTS (SELECT FROM hourly_rates WHERE user_id = $1)`, userID, effectiveFrom.AddDays(-1))
 	if err != nil {
 		return fmt.Errorf("store implicit rate: %w", err)
 	}

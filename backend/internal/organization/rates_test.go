@@ -3,6 +3,7 @@ package organization_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -72,6 +73,17 @@ func TestSetRate_OwnerFirstRate_KeepsEarlierWorkAtZero(t *testing.T) {
 	rates, err := f.Services.Organization.ListRates(t.Context(), f.Owner.LoadActor(), f.Owner.ID)
 	require.NoError(t, err)
 	assert.Equal(t, pay.Rate{EffectiveFrom: testkit.ParseDate("2026-09-29")}, rates[0])
+}
+
+func TestSetRate_FirstRateOfOwnerWithoutEntries_PricesEarlierDatesAtZero(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+
+	require.NoError(t, setRate(f, f.Owner, f.Owner, "2026-10-01", 2000))
+
+	terms, err := organization.LoadPayTerms(t.Context(), f.DB, f.OrgID, []uuid.UUID{f.Owner.ID})
+	require.NoError(t, err)
+	assert.Zero(t, terms.GetRateCents(f.Owner.ID, testkit.ParseDate("2026-09-20")))
 }
 
 func TestDeleteRate_OnlyRate_IsRefused(t *testing.T) {
