@@ -123,7 +123,7 @@ func requireClockInLocation(venue api.Venue, measurement api.FixMeasurement) err
 }
 
 // resolveClockInOverlap examines the actor's first entry that ends after clockInAt. It closes an overdue
-// one, refuses one that the new entry could overlap, and reports one that starts too late for that.
+// one, refuses one that records the same work, and reports one that starts over shiftLeadTime later.
 func (s *Service) resolveClockInOverlap(ctx context.Context, tx *postgres.Tx, actor access.Actor, clockInAt time.Time) (hasLaterEntry bool, err error) {
 	other, err := findUserEntry(ctx, tx, actor.OrgID, actor.UserID, `
 		entry.status <> 'voided' AND tstzrange(entry.clock_in_at, entry.clock_out_at) && tstzrange($3, NULL)
@@ -131,7 +131,7 @@ func (s *Service) resolveClockInOverlap(ctx context.Context, tx *postgres.Tx, ac
 	switch {
 	case err != nil || other == nil:
 		return false, err
-	case isClockOutMissed(clockInAt, other.ClockInAt):
+	case other.ClockInAt.Sub(clockInAt) > shiftLeadTime:
 		return true, nil
 	case other.Status != api.TimeEntryStatusOpen:
 		return false, errTimeAlreadyRecorded

@@ -81,6 +81,28 @@ func TestClockEvents_LateForDayBeforeAddedTime_AreRecordedNormally(t *testing.T)
 	assert.Empty(t, entry.Flags)
 }
 
+func TestClockEvents_LateForFirstHalfOfSplitShift_AreRecordedNormally(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	fixture.InsertClosedEntry(fixture.Staff, fixture.VenueID, "2026-10-13 18:00", "2026-10-13 23:00")
+
+	entry := clockOutStaff(fixture, clockInStaff(fixture, "2026-10-13 08:00"), "2026-10-13 12:00")
+
+	assert.Equal(t, testkit.ParseInstant("2026-10-13 12:00"), *entry.ClockOutAt)
+	assert.Empty(t, entry.Flags)
+}
+
+func TestClockOut_LateAndReachingIntoAddedTime_CountsNothingTwice(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	fixture.InsertClosedEntry(fixture.Staff, fixture.VenueID, "2026-10-13 18:00", "2026-10-13 23:00")
+	entry := clockInStaff(fixture, "2026-10-13 16:00")
+
+	fixture.Staff.Post(clockOutPath, buildClockOut(fixture, entry, "2026-10-13 23:00")).RequireError(http.StatusConflict, "time_already_recorded")
+
+	assert.Equal(t, entry.ClockInAt, *reloadClockEntry(fixture, entry).ClockOutAt)
+}
+
 func TestClockOut_LateAfterManagerClosedEntry_IsRefused(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()
