@@ -46,7 +46,7 @@ export function Calendar({ from, to = from, minDate, maxDate, markedDates, onSel
         className={`h-11 flex-1 active:opacity-60 ${isSelected ? 'bg-primaryTint' : ''} ${date === from ? 'rounded-l-xl' : ''} ${date === to ? 'rounded-r-xl' : ''} ${isDisabled ? 'opacity-30' : ''}`}
       >
         <View
-          // Android drops the radius of a flattened view that gains a background (react-native issue 52415).
+          // Android drops the radius of a flattened view that gains a background.
           collapsable={false}
           className={`flex-1 items-center justify-center rounded-xl ${isEndpoint ? 'bg-action' : ''}`}
         >

@@ -27,7 +27,7 @@ export function Text({ variant = 'body', color = 'text', tabular, style, ...prop
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[
         fontStyle,
-        // With a fixed line height, iOS can shrink text that fits down to 4 pt (react-native issue 52642).
+        // With a fixed line height, iOS can shrink text that fits down to 4 pt.
         props.adjustsFontSizeToFit ? { minHeight: lineHeight } : { lineHeight },
         { color: colors[color] },
         tabular && { fontVariant: ['tabular-nums'] },
