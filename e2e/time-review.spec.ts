@@ -55,6 +55,25 @@ test('a missed shift leaves the live board when its time is added', async ({ ope
   await expect(page.getByText('People appear here as soon as they clock in')).toBeVisible();
 });
 
+test('an absence recorded from a missed shift is for the date of the shift', async ({
+  openApp,
+  organization,
+}) => {
+  const { manager, newStaff } = organization.accounts;
+  const yesterday = addDays(getToday(), -1);
+  await publishShiftBetween(organization, toInstant(yesterday, '10:00'), toInstant(yesterday, '18:00'));
+  const page = await openApp(manager);
+  await page.getByRole('button', { name: '1 missed shift' }).click();
+
+  await page.getByRole('button', { name: /^Noah/ }).click();
+  await page.getByRole('button', { name: 'Record an absence', exact: true }).click();
+  await page.getByRole('button', { name: 'Record absence', exact: true }).click();
+
+  await expect
+    .poll(async () => (await callApi(newStaff, 'GET', '/me/day-offs')).items)
+    .toMatchObject([{ from: yesterday, to: yesterday }]);
+});
+
 test('a manager accepts an off-site clock-out from Home', async ({ openApp, organization }) => {
   await recordOffSiteEntry(organization.accounts.newStaff);
   const page = await openApp(organization.accounts.manager);

@@ -29,7 +29,7 @@ export type MainParamList = {
   MyRequests: undefined;
   DayOffForm: undefined;
   DayOffDetail: { dayOffId: string };
-  RecordAbsence: { userId?: string } | undefined;
+  RecordAbsence: { userId?: string; date?: string } | undefined;
 
   TimeEntryDetail: { entryId: string };
   /** `refusedClientId` names a refused time on this phone, which the request replaces. */

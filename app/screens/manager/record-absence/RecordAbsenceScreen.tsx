@@ -28,6 +28,7 @@ import { EmployeeChoice } from './components/EmployeeChoice';
 
 export function RecordAbsenceScreen({ route }: ScreenProps<'RecordAbsence'>) {
   const t = useTranslation();
+  const today = useToday();
   const venue = useSelectedVenue();
   const header = <ScreenHeader title={t('daysOff.absence.title')} trailing={<VenuePicker />} />;
   if (!venue) {
@@ -37,28 +38,35 @@ export function RecordAbsenceScreen({ route }: ScreenProps<'RecordAbsence'>) {
       </Screen>
     );
   }
-  return <AbsenceForm header={header} venueId={venue.id} initialUserId={route.params?.userId} />;
+  return (
+    <AbsenceForm
+      header={header}
+      venueId={venue.id}
+      initialUserId={route.params?.userId}
+      initialDate={route.params?.date ?? today}
+    />
+  );
 }
 
 interface Props {
   header: ReactNode;
   venueId: string;
   initialUserId: string | undefined;
+  initialDate: string;
 }
 
-function AbsenceForm({ header, venueId, initialUserId }: Props) {
+function AbsenceForm({ header, venueId, initialUserId, initialDate }: Props) {
   const t = useTranslation();
   const toast = useToast();
-  const today = useToday();
   const navigation = useNavigation();
-  const weekQuery = useScheduleWeek(venueId, getWeekStart(today));
+  const weekQuery = useScheduleWeek(venueId, getWeekStart(initialDate));
   const { mutateAsync: recordAbsence } = useRecordAbsence();
   const [selectedUserId, setSelectedUserId] = useState(initialUserId);
   // A selection made at another venue does not carry over.
   const userId = weekQuery.data?.employees.find((employee) => employee.id === selectedUserId)?.id;
   const form = useForm<DayOffValues>({
     resolver: zodResolver(createDayOffSchema(t)),
-    defaultValues: { type: 'sick', from: today, to: today, reason: '' },
+    defaultValues: { type: 'sick', from: initialDate, to: initialDate, reason: '' },
   });
   const getClientId = useClientId();
   const { submit, isSubmitting, errorMessage } = useSubmit(form, async (values) => {

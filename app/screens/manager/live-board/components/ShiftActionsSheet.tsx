@@ -44,7 +44,7 @@ export function ShiftActionsSheet({ shift, hasEnded, isOpen, onClose }: Props) {
       }),
     recordAbsence: () => {
       selectShiftVenue();
-      navigation.navigate('RecordAbsence', { userId });
+      navigation.navigate('RecordAbsence', { userId, date });
     },
     openSchedule: () => {
       selectShiftVenue();
