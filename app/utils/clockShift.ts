@@ -54,3 +54,8 @@ export function getShiftProgress(shift: ShiftSummary, now: number): number {
 export function isClockOutMissed(clockInAt: string, now: number): boolean {
   return now - Date.parse(clockInAt) >= MAX_OPEN_DURATION_MS;
 }
+
+/** Returns whether the employee is still working `entry`, so that its clock-out is not known yet. */
+export function isEntryRunning(entry: Schemas['TimeEntry'], now: number): boolean {
+  return entry.status === 'open' && !isClockOutMissed(entry.clockInAt, now);
+}

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -18,7 +19,10 @@ import (
 	"tapshift/backend/internal/validation"
 )
 
-var errRequestNotPending = apperror.New(apperror.Conflict, "correction_not_pending")
+var (
+	errRequestNotPending = apperror.New(apperror.Conflict, "correction_not_pending")
+	errEntryRunning      = apperror.New(apperror.Conflict, "entry_running")
+)
 
 // CreateCorrectionRequest stores the actor's request and notifies those who can decide it.
 // A repeated clientId returns the first request. Overlaps and the payroll lock are checked at
@@ -82,6 +86,11 @@ func (s *Service) insertRequest(ctx context.Context, tx *postgres.Tx, actor acce
 	if err != nil {
 		return api.CorrectionRequest{}, err
 	}
+	// A request fixes the clock-out, so approving it would discard the rest of a running shift. A request by
+	// EntryClientID is exempt: it stands for a clock-out that the device has already recorded.
+	if input.EntryID != nil && entry != nil && isRunning(*entry, s.Now()) {
+		return api.CorrectionRequest{}, errEntryRunning
+	}
 	var entryID *uuid.UUID
 	venueID, workDate := input.VenueID, calendar.DateOf(input.ClockInAt, actor.Location)
 	if entry != nil {
@@ -102,6 +111,10 @@ func (s *Service) insertRequest(ctx context.Context, tx *postgres.Tx, actor acce
 		return api.CorrectionRequest{}, fmt.Errorf("insert correction request: %w", err)
 	}
 	return s.recordRequestChange(ctx, tx, actor, requestID, "create")
+}
+
+func isRunning(entry api.TimeEntry, now time.Time) bool {
+	return entry.Status == api.TimeEntryStatusOpen && !isClockOutMissed(entry.ClockInAt, now)
 }
 
 // findRequestedEntry returns the actor's entry that input names, or nil if the request is for a missing

@@ -49,6 +49,32 @@ func TestCreateCorrectionRequest_ClientIDOfRefusedClockIn_IsForMissingEntry(t *t
 	assert.Nil(t, sendCorrectionRequest(fixture.Staff, input).EntryID)
 }
 
+func TestCreateCorrectionRequest_RunningEntry_IsRefused(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	entry := clockInStaff(fixture, "2026-10-14 09:00")
+
+	fixture.Staff.Post("/correction-requests", buildCorrectionRequest(fixture, &entry.ID)).RequireError(http.StatusConflict, "entry_running")
+}
+
+func TestCreateCorrectionRequest_EntryOpenFor16Hours_NamesThatEntry(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	entry := clockInStaff(fixture, "2026-10-13 09:00")
+
+	assert.Equal(t, &entry.ID, sendCorrectionRequest(fixture.Staff, buildCorrectionRequest(fixture, &entry.ID)).EntryID)
+}
+
+func TestCreateCorrectionRequest_RefusedClockOutOfRunningEntry_NamesThatEntry(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	entry := clockInStaff(fixture, "2026-10-14 09:00")
+	input := buildCorrectionRequest(fixture, nil)
+	input.EntryClientID = &entry.ClientID
+
+	assert.Equal(t, &entry.ID, sendCorrectionRequest(fixture.Staff, input).EntryID)
+}
+
 func TestCreateCorrectionRequest_AnotherUsersEntry_ReturnsNotFound(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()

@@ -23,6 +23,15 @@ test('offers the employee a request and no manager action', async () => {
   expect(screen.queryByRole('button', { name: /Accept|Void/ })).not.toBeOnTheScreen();
 });
 
+test('offers no request while the employee is still clocked in', async () => {
+  const clockInAt = new Date(Date.now() - 3_600_000).toISOString();
+
+  await openEntry(buildEntryDetail({ status: 'open', clockInAt, clockOutAt: undefined }));
+
+  expect(screen.getByText(/Request a correction after you clock out/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Request a correction' })).not.toBeOnTheScreen();
+});
+
 test('shows the earlier times and the reason of a correction', async () => {
   const { entry } = buildEntryDetail();
   const change: Schemas['TimeEntryChange'] = {
@@ -60,7 +69,20 @@ test('does not offer to accept an open entry with a missed clock-out', async () 
 
   await openEntry(buildEntryDetail(entry, { canChange: true }), manager);
 
-  expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Accept/ })).not.toBeOnTheScreen();
+});
+
+test('says that accepting a missed clock-out counts no hours', async () => {
+  const clockInAt = '2026-10-14T16:00:00Z';
+  const entry: Partial<Schemas['TimeEntry']> = {
+    clockInAt,
+    clockOutAt: clockInAt,
+    flags: ['missedClockOut'],
+  };
+
+  await openEntry(buildEntryDetail(entry, { canChange: true }), manager);
+
+  expect(screen.getByRole('button', { name: 'Accept 0:00' })).toBeOnTheScreen();
 });
 
 test('requires a reason to void an entry', async () => {

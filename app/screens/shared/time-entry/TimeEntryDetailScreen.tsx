@@ -11,8 +11,10 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { useProfile } from '../../../context/ProfileContext';
+import { useNow } from '../../../hooks/useNow';
 import { useTranslation } from '../../../i18n/useTranslation';
 import type { ScreenProps } from '../../../navigation/types';
+import { isEntryRunning } from '../../../utils/clockShift';
 import { EntryHistory } from './components/EntryHistory';
 import { EntrySummary } from './components/EntrySummary';
 import { ManagerEntryActions } from './components/ManagerEntryActions';
@@ -33,6 +35,7 @@ function EntryDetail({ detail }: { detail: Schemas['TimeEntryDetail'] }) {
   const { entry, history, pendingRequest, canChange, isPayrollLocked } = detail;
   const t = useTranslation();
   const navigation = useNavigation();
+  const now = useNow();
   const formatEntryTimes = useEntryTimeText();
   const isOwnEntry = useProfile().id === entry.userId;
   const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
@@ -40,6 +43,8 @@ function EntryDetail({ detail }: { detail: Schemas['TimeEntryDetail'] }) {
   function renderFooter() {
     if (canChange) return <ManagerEntryActions entry={entry} />;
     if (!isOwnEntry || pendingRequest) return undefined;
+    if (isEntryRunning(entry, now))
+      return <Banner tone="primary" message={t('timeReview.request.clockOutFirst')} />;
     return (
       <Button
         label={t('timeReview.request.ask')}

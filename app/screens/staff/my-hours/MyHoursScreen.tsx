@@ -9,9 +9,10 @@ import { OptionSheet } from '../../../components/OptionSheet';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useToday } from '../../../hooks/useNow';
+import { useNow, useToday } from '../../../hooks/useNow';
 import { useOwnHours } from '../../../hooks/useOwnHours';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { isEntryRunning } from '../../../utils/clockShift';
 import { getWeekOf } from '../../../utils/period';
 import { EntryList } from '../../shared/hours/components/EntryList';
 import { HoursQueryView } from '../../shared/hours/components/HoursQueryView';
@@ -78,9 +79,10 @@ function RequestCorrectionButton({ entries }: { entries: Schemas['HoursEntry'][]
   const t = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime, formatTime } = useFormatter();
+  const now = useNow();
   const [isOpen, setIsOpen] = useState(false);
   const entryOptions = entries
-    .filter(({ entry }) => entry.status !== 'voided')
+    .filter(({ entry }) => entry.status !== 'voided' && !isEntryRunning(entry, now))
     .map(({ entry }) => ({
       value: entry.id,
       icon: 'create-outline' as const,

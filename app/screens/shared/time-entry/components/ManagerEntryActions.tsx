@@ -13,7 +13,10 @@ export function ManagerEntryActions({ entry }: { entry: Schemas['TimeEntry'] }) 
   const navigation = useNavigation();
   const acceptEntry = useAcceptEntry(entry.id);
   const isOpen = entry.status === 'open';
-  const canAccept = entry.flags.length > 0 && !(isOpen && entry.flags.includes('missedClockOut'));
+  const isClockOutMissed = entry.flags.includes('missedClockOut');
+  const canAccept = entry.flags.length > 0 && !(isOpen && isClockOutMissed);
+  // Accepting a missed clock-out pays zero minutes, so correcting it is the main action.
+  const isAcceptPrimary = canAccept && !isClockOutMissed;
 
   function acceptAsRecorded() {
     acceptEntry
@@ -25,12 +28,13 @@ export function ManagerEntryActions({ entry }: { entry: Schemas['TimeEntry'] }) 
     <Columns>
       <Button
         label={t(isOpen ? 'timeReview.entry.closeOrCorrect' : 'timeReview.entry.correct')}
-        variant={canAccept ? 'secondary' : 'primary'}
+        variant={isAcceptPrimary ? 'secondary' : 'primary'}
         onPress={() => navigation.navigate('TimeEntryCorrection', { entryId: entry.id })}
       />
       {canAccept && (
         <Button
-          label={t('timeReview.entry.accept')}
+          label={t(isClockOutMissed ? 'timeReview.entry.acceptWithoutHours' : 'timeReview.entry.accept')}
+          variant={isAcceptPrimary ? 'primary' : 'secondary'}
           isLoading={acceptEntry.isPending}
           onPress={acceptAsRecorded}
         />
