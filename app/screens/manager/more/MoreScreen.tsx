@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Avatar } from '../../../components/Avatar';
 import { ListCard } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
@@ -9,6 +10,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useProfile } from '../../../context/ProfileContext';
+import { useOpenWebPlatform } from '../../../hooks/useOpenWebPlatform';
 import { useTranslation } from '../../../i18n/useTranslation';
 
 const venueLinks = [
@@ -40,6 +42,7 @@ export function MoreScreen() {
   const t = useTranslation();
   const navigation = useNavigation();
   const { displayName } = useProfile();
+  const openWebPlatform = useOpenWebPlatform();
   return (
     <Screen header={<ScreenHeader title={t('common.tab.more')} />}>
       <ScrollContent>
@@ -62,6 +65,13 @@ export function MoreScreen() {
               onPress={() => navigation.navigate(route)}
             />
           ))}
+          <ListRow
+            leading={<IconCircle icon="globe-outline" />}
+            title={t('account.more.webPlatform')}
+            subtitle={t('account.more.webPlatformHint')}
+            trailing={<Icon name="open-outline" size={18} />}
+            onPress={openWebPlatform}
+          />
         </ListCard>
         <SectionHeader title={t('account.more.ownSection')} />
         <ListCard>
