@@ -41,10 +41,12 @@ const dependentQueryKeys: Partial<Record<Topic, QueryKey[]>> = {
     ['dayOffs', 'venue'],
     ['dayOffs', 'detail'],
     ['timeEntries', 'liveBoard'],
+    ['timeEntries', 'missedShifts'],
     ['timeEntries', 'pendingActions'],
   ],
   dayOffs: [
     ['timeEntries', 'liveBoard'],
+    ['timeEntries', 'missedShifts'],
     ['timeEntries', 'pendingActions'],
     ['timeEntries', 'hoursReport'],
     ['timeEntries', 'employeeHours'],

@@ -24,6 +24,13 @@ export function useHoursReport(filter: HoursFilter) {
   });
 }
 
+export function useMissedShifts(filter: HoursFilter) {
+  return useQuery({
+    queryKey: ['timeEntries', 'missedShifts', filter],
+    queryFn: () => api.get('/missed-shifts', { query: filter }),
+  });
+}
+
 export function useEmployeeHours(userId: string, filter: HoursFilter) {
   return useQuery({
     queryKey: ['timeEntries', 'employeeHours', userId, filter],

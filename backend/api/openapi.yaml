@@ -819,6 +819,23 @@ paths:
                 $ref: "#/components/schemas/EmployeeHours"
         default:
           $ref: "#/components/responses/Error"
+  /missed-shifts:
+    get:
+      operationId: listMissedShifts
+      summary: Returns the period's published shifts that ended without hours or an absence, on unlocked dates
+      parameters:
+        - $ref: "#/components/parameters/From"
+        - $ref: "#/components/parameters/To"
+        - $ref: "#/components/parameters/VenueFilter"
+      responses:
+        "200":
+          description: The missed shifts
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MissedShiftList"
+        default:
+          $ref: "#/components/responses/Error"
   /me/hours:
     get:
       operationId: getOwnHours
@@ -2611,7 +2628,7 @@ components:
             type: string
     UnpublishedWeek:
       type: object
-      description: Next week at an active venue that has drafts or no published shift.
+      description: A week at an active venue that is not fully published.
       required:
         - venueId
         - venueName
@@ -2649,8 +2666,15 @@ components:
           description: Claims that wait for approval.
         unpublishedWeeks:
           type: array
+          description: Next week, at each venue that has drafts or no shifts in it.
           items:
             $ref: "#/components/schemas/UnpublishedWeek"
+        currentWeekDrafts:
+          type: array
+          description: This week, at each venue with drafts that have not ended. Omitted if there are none.
+          items:
+            $ref: "#/components/schemas/UnpublishedWeek"
+          x-go-type-skip-optional-pointer: true
     ShiftStatus:
       type: string
       enum:
@@ -2821,6 +2845,19 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/UnreviewedItem"
+    MissedShiftList:
+      type: object
+      required:
+        - count
+        - items
+      properties:
+        count:
+          type: integer
+        items:
+          type: array
+          description: The newest 50.
+          items:
+            $ref: "#/components/schemas/LiveBoardShift"
     HoursEntry:
       type: object
       description: A time entry with its counted minutes, which are zero while it is open or voided.

@@ -39,7 +39,7 @@ components:
         userNames: { type: array, description: At most three., items: { type: string } }
     UnpublishedWeek:
       type: object
-      description: Next week at an active venue that has drafts or no published shift.
+      description: A week at an active venue that is not fully published.
       required: [venueId, venueName, week, draftCount]
       properties:
         venueId: { $ref: '#/components/schemas/Id' }
@@ -55,4 +55,12 @@ components:
         flaggedEntries: { $ref: '#/components/schemas/PendingFlaggedEntries' }
         corrections: { $ref: '#/components/schemas/PendingCorrections' }
         shiftTransferCount: { type: integer, description: Claims that wait for approval. }
-        unpublishedWeeks: { type: array, items: { $ref: '#/components/schemas/UnpublishedWeek' } }
+        unpublishedWeeks:
+          type: array
+          description: Next week, at each venue that has drafts or no shifts in it.
+          items: { $ref: '#/components/schemas/UnpublishedWeek' }
+        currentWeekDrafts:
+          type: array
+          description: This week, at each venue with drafts that have not ended. Omitted if there are none.
+          items: { $ref: '#/components/schemas/UnpublishedWeek' }
+          x-go-type-skip-optional-pointer: true

@@ -26,6 +26,19 @@ paths:
           description: The employee's hours
           content: { application/json: { schema: { $ref: '#/components/schemas/EmployeeHours' } } }
         default: { $ref: '#/components/responses/Error' }
+  /missed-shifts:
+    get:
+      operationId: listMissedShifts
+      summary: Returns the period's published shifts that ended without hours or an absence, on unlocked dates
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/VenueFilter'
+      responses:
+        '200':
+          description: The missed shifts
+          content: { application/json: { schema: { $ref: '#/components/schemas/MissedShiftList' } } }
+        default: { $ref: '#/components/responses/Error' }
   /me/hours:
     get:
       operationId: getOwnHours
@@ -155,6 +168,15 @@ components:
           items: { $ref: '#/components/schemas/HoursRow' }
         totals: { $ref: '#/components/schemas/HoursTotals' }
         unreviewedItems: { type: array, items: { $ref: '#/components/schemas/UnreviewedItem' } }
+    MissedShiftList:
+      type: object
+      required: [count, items]
+      properties:
+        count: { type: integer }
+        items:
+          type: array
+          description: The newest 50.
+          items: { $ref: '#/components/schemas/LiveBoardShift' }
     HoursEntry:
       type: object
       description: A time entry with its counted minutes, which are zero while it is open or voided.

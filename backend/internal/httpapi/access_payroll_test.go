@@ -16,6 +16,7 @@ func init() {
 	}
 	registerOperations(map[string]operationCase{
 		"getHoursReport":   {audience: managers, hasScopedID: true, arrange: arrangeVenueReport("/hours?" + period)},
+		"listMissedShifts": {audience: managers, hasScopedID: true, arrange: arrangeVenueReport("/missed-shifts?" + period)},
 		"getPayrollSheet":  {audience: managers, hasScopedID: true, arrange: arrangeVenueReport("/payroll/sheet?" + period)},
 		"exportPayrollCsv": {audience: managers, hasScopedID: true, arrange: arrangeVenueReport("/payroll/csv?layout=entries&" + period)},
 		"getEmployeeHours": {audience: managers, hasScopedID: true, arrange: func(fixture *testkit.Fixture, _ *testkit.User) testkit.Request {

@@ -12,6 +12,11 @@ func (s server) GetHoursReport(ctx context.Context, request api.GetHoursReportRe
 	return api.GetHoursReport200JSONResponse(report), err
 }
 
+func (s server) ListMissedShifts(ctx context.Context, request api.ListMissedShiftsRequestObject) (api.ListMissedShiftsResponseObject, error) {
+	list, err := s.Payroll.ListMissedShifts(ctx, getActor(ctx), payroll.Filter(request.Params))
+	return api.ListMissedShifts200JSONResponse(list), err
+}
+
 func (s server) GetEmployeeHours(ctx context.Context, request api.GetEmployeeHoursRequestObject) (api.GetEmployeeHoursResponseObject, error) {
 	hours, err := s.Payroll.GetEmployeeHours(ctx, getActor(ctx), request.ID, payroll.Filter(request.Params))
 	return api.GetEmployeeHours200JSONResponse(hours), err

@@ -53,6 +53,9 @@ func (s *Service) GetPendingActions(ctx context.Context, actor access.Actor, ven
 	if actions.UnpublishedWeeks, err = s.listUnpublishedWeeks(ctx, actor, venueIDs); err != nil {
 		return api.PendingActions{}, fmt.Errorf("list unpublished weeks: %w", err)
 	}
+	if actions.CurrentWeekDrafts, err = s.listCurrentWeekDrafts(ctx, actor, venueIDs); err != nil {
+		return api.PendingActions{}, fmt.Errorf("list the current week's drafts: %w", err)
+	}
 	return actions, nil
 }
 
@@ -113,4 +116,15 @@ func (s *Service) listUnpublishedWeeks(ctx context.Context, actor access.Actor, 
 		GROUP BY venues.id
 		HAVING count(shifts.id) = 0 OR bool_or(shifts.status = 'draft')
 		ORDER BY venues.created_at`, actor.OrgID, venueIDs, nextMonday, nextMonday.EndOfWeek())
+}
+
+func (s *Service) listCurrentWeekDrafts(ctx context.Context, actor access.Actor, venueIDs []uuid.UUID) ([]api.UnpublishedWeek, error) {
+	monday := calendar.DateOf(s.Now(), actor.Location).StartOfWeek()
+	return postgres.QueryRows[api.UnpublishedWeek](ctx, s.DB, `
+		SELECT venues.id AS venue_id, venues.name AS venue_name, $3::date AS week, count(*) AS draft_count
+		FROM venues
+		JOIN shifts ON shifts.venue_id = venues.id AND shifts.date BETWEEN $3 AND $4 AND shifts.status = 'draft' AND shifts.end_at > $5
+		WHERE venues.org_id = $1 AND venues.id = ANY($2) AND venues.active
+		GROUP BY venues.id
+		ORDER BY venues.created_at`, actor.OrgID, venueIDs, monday, monday.EndOfWeek(), s.Now())
 }

@@ -79,6 +79,17 @@ func TestGetPendingActions_DraftsNextWeek_ListsWeekWithDraftCount(t *testing.T) 
 	assert.Equal(t, []api.UnpublishedWeek{expected}, getPendingActions(fixture.Manager).UnpublishedWeeks)
 }
 
+func TestGetPendingActions_DraftsThisWeek_CountsThoseThatHaveNotEnded(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	fixture.InsertShift(fixture.Staff, fixture.VenueID, api.ShiftStatusDraft, "2026-10-12 10:00", "2026-10-12 18:00")
+	fixture.InsertShift(fixture.Staff, fixture.VenueID, api.ShiftStatusDraft, "2026-10-16 10:00", "2026-10-16 18:00")
+	fixture.InsertShift(fixture.Staff, fixture.VenueID, api.ShiftStatusPublished, "2026-10-17 10:00", "2026-10-17 18:00")
+
+	expected := api.UnpublishedWeek{VenueID: fixture.VenueID, VenueName: "Harbor Bar", Week: testkit.ParseDate("2026-10-12"), DraftCount: 1}
+	assert.Equal(t, []api.UnpublishedWeek{expected}, getPendingActions(fixture.Manager).CurrentWeekDrafts)
+}
+
 func TestGetPendingActions_NoShiftsNextWeek_ListsWeek(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()

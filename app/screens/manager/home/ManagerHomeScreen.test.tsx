@@ -104,3 +104,15 @@ test('lets a manager who lost their last venue clock out', async () => {
 
   expect(await screen.findByRole('button', { name: 'Clock out' })).toBeOnTheScreen();
 });
+
+test('warns that shifts of this week are still drafts', async () => {
+  const fakeApi = await startManagerApi();
+  const week = { venueId: 'venue-1', venueName: 'Harbor Bar', week: '2026-10-12', draftCount: 11 };
+  fakeApi.on('get', '/pending-actions', () => ({ ...noPendingActions, currentWeekDrafts: [week] }));
+
+  await renderApp(fakeApi);
+
+  expect(await screen.findByRole('button', { name: /This week has unpublished shifts/ })).toHaveTextContent(
+    /11 draft shifts/,
+  );
+});

@@ -4,6 +4,7 @@ import { Dimensions } from 'react-native';
 import { buildProfile } from '../../../../dev/fake-api/account';
 import type { FakeApi } from '../../../../dev/fake-api/FakeApi';
 import { buildHoursReport, buildPayrollSheet, buildUnreviewedItem } from '../../../../dev/fake-api/payroll';
+import { missedShift } from '../../../../dev/fake-api/timeReview';
 import type { Schemas } from '../../../api/types';
 import { navigationRef } from '../../../navigation/NavigationRoot';
 import { startFakeApi } from '../../../../dev/testing/fakeApi';
@@ -21,6 +22,7 @@ const lockedOrganization = { ...buildProfile().organization, payrollLockedThroug
 async function startHoursApi(profile: Partial<Schemas['Profile']> = {}, report = buildHoursReport()) {
   const fakeApi = await startFakeApi({ role: 'manager', ...profile });
   fakeApi.on('get', '/hours', () => report);
+  fakeApi.on('get', '/missed-shifts', () => ({ count: 0, items: [] }));
   fakeApi.on('get', '/payroll/sheet', () => buildPayrollSheet());
   return fakeApi;
 }
@@ -208,4 +210,33 @@ test('requires a reason to reopen payroll', async () => {
 
   expect(await screen.findByText('This is required.')).toBeOnTheScreen();
   expect(fakeApi.listRequests('post', '/payroll/reopen')).toHaveLength(0);
+});
+
+describe('a published shift without hours', () => {
+  async function openHoursWithMissedShift() {
+    const fakeApi = await startHoursApi();
+    fakeApi.on('get', '/missed-shifts', () => ({ count: 1, items: [missedShift] }));
+    await openHours(fakeApi);
+  }
+
+  test('leads to a time entry with the times of the shift', async () => {
+    await openHoursWithMissedShift();
+
+    await pressButton('1 missed shift');
+    await pressButton(new RegExp(missedShift.userName));
+    await pressButton('Add time entry');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'ManualEntryForm',
+      params: { userId: missedShift.userId, clockInAt: missedShift.startAt, clockOutAt: missedShift.endAt },
+    });
+  });
+
+  test('is named before an export', async () => {
+    await openHoursWithMissedShift();
+
+    await pressButton('Export');
+
+    expect(await screen.findByText(/1 missed shift has no hours in this export/)).toBeOnTheScreen();
+  });
 });

@@ -7,11 +7,10 @@ import { ListRow } from '../../../../components/ListRow';
 import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useToday } from '../../../../hooks/useNow';
-import { useVenueFilter } from '../../../../hooks/useSelectedVenue';
 import { useTranslation } from '../../../../i18n/useTranslation';
-import { updatePreferences } from '../../../../store/preferences';
 import { countDays, getDateOf } from '../../../../utils/date';
 import { abbreviateName, joinDetails } from '../../../../utils/text';
+import { UnpublishedWeekRow } from './UnpublishedWeekRow';
 
 /** For a longer period, a weekday's name would be ambiguous. */
 const WEEKDAY_NAME_DAY_COUNT = 7;
@@ -23,10 +22,10 @@ interface Props {
 
 export function PendingActionList({ actions, missedShifts }: Props) {
   const { dayOffs, reports, flaggedEntries, corrections, shiftTransferCount, unpublishedWeeks } = actions;
+  const { currentWeekDrafts = [] } = actions;
   const t = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const showsVenue = useVenueFilter() === undefined;
   const { formatDate, timeZone } = useFormatter();
   const totalCount =
     dayOffs.count +
@@ -35,6 +34,7 @@ export function PendingActionList({ actions, missedShifts }: Props) {
     corrections.count +
     shiftTransferCount +
     missedShifts.length +
+    currentWeekDrafts.length +
     unpublishedWeeks.length;
 
   function formatOldestRequest(createdAt: string) {
@@ -42,11 +42,6 @@ export function PendingActionList({ actions, missedShifts }: Props) {
     if (date === today) return t('timeReview.home.sentToday');
     const style = countDays(date, today) <= WEEKDAY_NAME_DAY_COUNT ? 'weekday' : 'dayMonth';
     return t('timeReview.home.oldest', { day: formatDate(date, style) });
-  }
-
-  function openSchedule({ venueId, week }: Schemas['UnpublishedWeek']) {
-    void updatePreferences({ selectedVenueId: venueId });
-    navigation.navigate('Tabs', { screen: 'Schedule', params: { week } });
   }
 
   return (
@@ -58,6 +53,14 @@ export function PendingActionList({ actions, missedShifts }: Props) {
           subtitle={t('timeReview.home.nothingPendingHint')}
         />
       )}
+      {currentWeekDrafts.map((week) => (
+        <UnpublishedWeekRow
+          key={week.venueId}
+          title={t('timeReview.home.currentWeekDrafts')}
+          tone="danger"
+          week={week}
+        />
+      ))}
       {dayOffs.count > 0 && (
         <ListRow
           leading={<IconCircle icon="sunny-outline" tone="warning" />}
@@ -113,17 +116,11 @@ export function PendingActionList({ actions, missedShifts }: Props) {
         />
       )}
       {unpublishedWeeks.map((week) => (
-        <ListRow
+        <UnpublishedWeekRow
           key={week.venueId}
-          leading={<IconCircle icon="calendar-outline" tone="violet" />}
           title={t('timeReview.home.unpublished')}
-          subtitle={joinDetails(
-            week.draftCount > 0
-              ? t('timeReview.home.drafts', { count: week.draftCount })
-              : t('timeReview.home.noShifts'),
-            showsVenue && week.venueName,
-          )}
-          onPress={() => openSchedule(week)}
+          tone="violet"
+          week={week}
         />
       ))}
     </ListCard>

@@ -11,6 +11,7 @@ import { LockNotice } from '../../../shared/hours/components/LockNotice';
 import { RefreshableList } from '../../../shared/hours/components/RefreshableList';
 import { isRunningEntry } from '../unreviewedItems';
 import { EmployeeRow } from './EmployeeRow';
+import { MissedShiftsNotice } from './MissedShiftsNotice';
 import { PayrollActions } from './PayrollActions';
 import { ReviewNotice } from './ReviewNotice';
 
@@ -60,6 +61,7 @@ export function EmployeeList({ report, filter, header }: Props) {
           {header}
           <LockNotice period={filter} />
           {reviewItems.length > 0 && <ReviewNotice items={reviewItems} />}
+          <MissedShiftsNotice filter={filter} />
           <View />
         </View>
       }

@@ -25,6 +25,7 @@ import { getErrorMessage } from '../../../../i18n/errorMessage';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import type { Tone } from '../../../../theme/theme';
 import { joinDetails } from '../../../../utils/text';
+import { MissedShiftsBanner } from './MissedShiftsNotice';
 import { UnreviewedList } from './UnreviewedList';
 
 const formats: { format: ExportFormat; icon: IconName; tone: Tone }[] = [
@@ -96,6 +97,7 @@ function ExportOptions({ filter, sheet }: { filter: HoursFilter; sheet: Schemas[
       {sheet.isPartial && (
         <Banner tone="primary" message={t('payroll.export.partial', { date: formatDate(sheet.to) })} />
       )}
+      <MissedShiftsBanner filter={filter} />
       <Banner message={error ? getErrorMessage(error, t) : undefined} />
       <View className="-mx-4">
         <ListCard>

@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { Pressable } from 'react-native';
 
 import type { Schemas } from '../../../../api/types';
-import { Icon } from '../../../../components/Icon';
 import { Sheet } from '../../../../components/Sheet';
-import { Text } from '../../../../components/Text';
 import { useTranslation } from '../../../../i18n/useTranslation';
+import { NoticeButton } from './NoticeButton';
 import { UnreviewedList } from './UnreviewedList';
 
 export function ReviewNotice({ items }: { items: Schemas['UnreviewedItem'][] }) {
@@ -15,17 +13,7 @@ export function ReviewNotice({ items }: { items: Schemas['UnreviewedItem'][] }) 
 
   return (
     <>
-      <Pressable
-        role="button"
-        onPress={() => setIsOpen(true)}
-        className="min-h-11 flex-row items-center gap-2.5 rounded-xl bg-warningTint px-3.5 py-2 active:opacity-70"
-      >
-        <Icon name="warning-outline" color="warning" />
-        <Text variant="label" color="warning" className="flex-1">
-          {title}
-        </Text>
-        <Icon name="chevron-forward" size={18} color="warning" />
-      </Pressable>
+      <NoticeButton icon="warning-outline" label={title} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <UnreviewedList items={items} onNavigate={() => setIsOpen(false)} />
       </Sheet>
