@@ -1,17 +1,18 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
 import { useTranslation } from '../i18n/useTranslation';
+import type { FocusableInputProps } from '../services/types';
 import { fonts } from '../theme/theme';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
-interface Props extends FieldProps, TextInputProps {
+interface Props extends FieldProps, FocusableInputProps {
   icon?: IconName;
 }
 
@@ -92,18 +93,20 @@ interface FormProps<Values extends FieldValues, Output> extends Props {
   name: FieldPathByValue<Values, string>;
 }
 
-/** A TextField bound to a react-hook-form field. */
+/** A TextField bound to a react-hook-form field, which focuses it if it is the first invalid one. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
 }: FormProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={fieldState.error?.message}
       {...props}
     />

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, RefCallback } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import type { DocumentExporter } from './documentExporter';
@@ -55,6 +55,10 @@ export interface LocationService {
   openLocationSettings(): Promise<void>;
 }
 
+export interface FocusableInputProps extends TextInputProps {
+  ref?: RefCallback<{ focus(): void } | undefined>;
+}
+
 export interface GeofenceMapProps {
   venue: Schemas['Venue'];
 }
@@ -71,5 +75,5 @@ export interface Services extends NotificationServices {
   photoStorage: PhotoStorage;
   TimePicker: ComponentType<TimePickerProps>;
   /** A text input that keeps its bottom sheet above the keyboard. */
-  SheetTextInput: ComponentType<TextInputProps>;
+  SheetTextInput: ComponentType<FocusableInputProps>;
 }

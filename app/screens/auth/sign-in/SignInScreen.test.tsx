@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { startFakeApi } from '../../../../dev/testing/fakeApi';
 import { launchApp } from '../../../../dev/testing/renderApp';
@@ -62,4 +63,13 @@ test('requests a reset link for the address typed on the sign-in form', async ()
 
   await screen.findByText('Check your e-mail');
   expect(fakeApi.listRequests('post', '/auth/forgot')[0].body).toEqual({ email: 'ana@example.com' });
+});
+
+test("moves to the password with the keyboard's Next key", async () => {
+  await launchApp(await startFakeApi());
+
+  fireEvent(screen.getByLabelText('E-mail'), 'submitEditing');
+
+  const focus = jest.mocked(TextInput.prototype.focus);
+  await waitFor(() => expect(focus.mock.contexts.at(-1)?.props['aria-label']).toBe('Password'));
 });

@@ -38,7 +38,15 @@ export function SignInScreen() {
       message={t('account.signIn.tagline')}
       footnote={t('account.signIn.footnote')}
     >
-      <FormTextField control={form.control} name="email" label={t('account.email')} {...emailInputProps} />
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('account.email')}
+        {...emailInputProps}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
       <FormTextField
         control={form.control}
         name="password"
