@@ -103,6 +103,28 @@ func TestMigrate_ExistingSessions_MarksOnlyAppUsers(t *testing.T) {
 	assert.Equal(t, []string{"lucja@example.com"}, emails)
 }
 
+func TestMigrate_AuditedMoveAndDeactivation_RestoresVenueHistory(t *testing.T) {
+	t.Parallel()
+	db := createReleasedDatabase(t, "0.1.0")
+	_, err := db.Exec(t.Context(), `
+		WITH changes (action, before, after, created_at) AS (VALUES
+			('update', jsonb_build_object('venueIds', ARRAY(SELECT id FROM venues WHERE name = 'Corner Café')),
+				jsonb_build_object('venueIds', ARRAY(SELECT id FROM venues WHERE name = 'Harbor Bar')), '2026-10-02 09:00Z'),
+			('deactivate', NULL, NULL, '2026-10-05 09:00Z'),
+			('reactivate', NULL, NULL, '2026-10-09 09:00Z'))
+		INSERT INTO audit_log (org_id, entity_type, entity_id, action, before, after, created_at)
+		SELECT org_id, 'user', id, action, before, after, changes.created_at::timestamptz FROM users, changes
+		WHERE email = 'lucja@example.com' ORDER BY changes.created_at`)
+	require.NoError(t, err)
+
+	require.NoError(t, db.Migrate(t.Context()))
+
+	history, err := postgres.QueryColumn[string](t.Context(), db, `
+		SELECT concat_ws(' ', through_date, (SELECT name FROM venues WHERE id = ANY(venue_ids))) FROM user_venue_history ORDER BY through_date`)
+	require.NoError(t, err)
+	assert.Equal(t, []string{"2026-10-02 Corner Café", "2026-10-05 Harbor Bar", "2026-10-09"}, history)
+}
+
 func TestSchema_ForeignKeyToDeletableRow_HasIndex(t *testing.T) {
 	t.Parallel()
 	// The referenced tables from which the server deletes rows.

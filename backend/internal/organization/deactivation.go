@@ -99,6 +99,9 @@ func (s *Service) ReactivatePerson(ctx context.Context, actor access.Actor, user
 }
 
 func (s *Service) storeActiveFlag(ctx context.Context, tx *postgres.Tx, actor access.Actor, person Person, isActive bool) error {
+	if err := s.recordVenueHistory(ctx, tx, actor, person.ID); err != nil {
+		return err
+	}
 	if _, err := tx.Exec(ctx, `UPDATE users SET active = $2 WHERE id = $1`, person.ID, isActive); err != nil {
 		return fmt.Errorf("set active flag: %w", err)
 	}

@@ -36,6 +36,11 @@ func (s *Service) UpdatePerson(ctx context.Context, actor access.Actor, userID u
 		if err != nil || reflect.DeepEqual(before, after) {
 			return err
 		}
+		if !slices.Equal(before.VenueIDs, after.VenueIDs) {
+			if err := s.recordVenueHistory(ctx, tx, actor, userID); err != nil {
+				return err
+			}
+		}
 		if err := storeDetails(ctx, tx, userID, after); err != nil {
 			return err
 		}

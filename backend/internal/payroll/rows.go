@@ -15,19 +15,32 @@ import (
 	"tapshift/backend/internal/postgres"
 )
 
-// loadRows returns a row for each of userIDs, by name, with the figures of entries. It omits the days
-// off of someone who has left the venues and has no entry there in the period.
+// selectDaysOffSQL yields the approved days off from $3 to $4 on which their user was active at one of
+// the venues $2 of the organization $1. A request has a row for each period of the user's venue history.
+// An open end of a period is NULL, which least and greatest ignore.
+const selectDaysOffSQL = `
+	SELECT * FROM (
+		SELECT request.user_id, request.type,
+			least(request.to_date, period.through_date, $4) - greatest(request.from_date, period.from_date, $3) + 1 AS day_count
+		FROM day_off_requests AS request, LATERAL (
+			SELECT venue_ids, lag(through_date) OVER (ORDER BY through_date) + 1 AS from_date, through_date FROM (
+				SELECT venue_ids, through_date FROM user_venue_history WHERE user_id = request.user_id
+				UNION ALL
+				SELECT ARRAY(SELECT venue_id FROM user_venues WHERE user_id = users.id), NULL FROM users WHERE id = request.user_id AND active
+			) AS history
+		) AS period
+		WHERE request.org_id = $1 AND request.status = 'approved' AND request.from_date <= $4 AND request.to_date >= $3
+			AND period.venue_ids && $2
+	) AS days_off WHERE day_count > 0`
+
+// loadRows returns a row for each of userIDs, by name, with the figures of entries.
 func loadRows(ctx context.Context, querier postgres.Querier, scope scope, userIDs []uuid.UUID, entries []pay.PricedEntry) ([]api.HoursRow, error) {
 	rows, err := postgres.QueryRows[api.HoursRow](ctx, querier, `
-		SELECT users.id AS user_id, display_name AS user_name, employee_number, active,
+		SELECT employee.id AS user_id, display_name AS user_name, employee_number, active,
 			(SELECT coalesce(jsonb_object_agg(type, day_count), '{}') FROM (
-				SELECT type, sum(least(to_date, $4) - greatest(from_date, $3) + 1) AS day_count FROM day_off_requests
-				WHERE user_id = users.id AND status = 'approved' AND from_date <= $4 AND to_date >= $3
-					AND (EXISTS (SELECT FROM user_venues WHERE user_id = users.id AND venue_id = ANY($5))
-						OR EXISTS (SELECT FROM time_entries WHERE user_id = users.id AND venue_id = ANY($5) AND work_date BETWEEN $3 AND $4))
-				GROUP BY type
+				SELECT type, sum(day_count) AS day_count FROM (`+selectDaysOffSQL+`) AS own WHERE user_id = employee.id GROUP BY type
 			) counts) AS days_off
-		FROM users WHERE org_id = $1 AND id = ANY($2) ORDER BY id`, scope.orgID, userIDs, scope.from, scope.to, scope.venueIDs)
+		FROM users AS employee WHERE org_id = $1 AND id = ANY($5) ORDER BY id`, scope.orgID, scope.venueIDs, scope.from, scope.to, userIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list employees: %w", err)
 	}
@@ -53,12 +66,9 @@ func loadRows(ctx context.Context, querier postgres.Querier, scope scope, userID
 	return rows, nil
 }
 
-// loadReportRows returns a row for everyone with entries or unreviewed items, and for members of
-// the venues with approved days off, who may have been absent for the whole period.
+// loadReportRows returns a row for everyone with entries, unreviewed items or approved days off at the venues.
 func loadReportRows(ctx context.Context, querier postgres.Querier, scope scope, entries []pay.PricedEntry, items []api.UnreviewedItem) ([]api.HoursRow, error) {
-	userIDs, err := postgres.QueryColumn[uuid.UUID](ctx, querier, `
-		SELECT DISTINCT user_id FROM day_off_requests JOIN user_venues USING (user_id)
-		WHERE org_id = $1 AND venue_id = ANY($2) AND status = 'approved' AND from_date <= $4 AND to_date >= $3`,
+	userIDs, err := postgres.QueryColumn[uuid.UUID](ctx, querier, `SELECT DISTINCT user_id FROM (`+selectDaysOffSQL+`) AS counted`,
 		scope.orgID, scope.venueIDs, scope.from, scope.to)
 	if err != nil {
 		return nil, fmt.Errorf("list users with days off: %w", err)
