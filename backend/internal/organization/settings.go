@@ -7,11 +7,15 @@ import (
 	"tapshift/backend/api"
 	"tapshift/backend/internal/access"
 	"tapshift/backend/internal/apperror"
+	"tapshift/backend/internal/calendar"
 	"tapshift/backend/internal/postgres"
 	"tapshift/backend/internal/validation"
 )
 
-var errCurrencyLocked = apperror.New(apperror.Conflict, "currency_locked").WithField("currency")
+var (
+	errCurrencyLocked     = apperror.New(apperror.Conflict, "currency_locked").WithField("currency")
+	errTimezoneLocksToday = apperror.New(apperror.Conflict, "timezone_locks_today").WithField("timezone")
+)
 
 // Settings holds the editable fields of an organization.
 type Settings struct {
@@ -51,8 +55,23 @@ func (s *Service) UpdateSettings(ctx context.Context, actor access.Actor, origin
 		if settings.Currency != current.Currency && current.PayrollLockedThrough != nil {
 			return change{}, errCurrencyLocked
 		}
+		if err := s.requireTodayUnlocked(settings.Timezone, current); err != nil {
+			return change{}, err
+		}
 		_, err = tx.Exec(ctx, `UPDATE organizations SET name = $2, currency = $3, timezone = $4 WHERE id = $1`,
 			actor.OrgID, settings.Name, settings.Currency, settings.Timezone)
 		return change{entityType: "organization", entityID: actor.OrgID, action: "update", before: before, after: settings}, err
 	})
+}
+
+// requireTodayUnlocked refuses a timezone in which the current date is still locked, because nobody could clock in.
+func (s *Service) requireTodayUnlocked(timezone string, current api.Organization) error {
+	location, err := calendar.LoadLocation(timezone)
+	if err != nil {
+		return err
+	}
+	if lockDate := current.PayrollLockedThrough; lockDate != nil && !calendar.DateOf(s.Now(), location).After(*lockDate) {
+		return errTimezoneLocksToday
+	}
+	return nil
 }

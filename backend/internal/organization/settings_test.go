@@ -119,6 +119,30 @@ func TestUpdateSettings_NewCurrencyWhileLocked_IsRefused(t *testing.T) {
 	assertFieldError(t, err, "currency", "error.currency_locked")
 }
 
+func TestUpdateSettings_TimezoneWouldLockToday_IsRefused(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+	f.SetNow(testkit.ParseInstant("2026-10-15 03:00"))
+	f.LockPayroll("2026-10-14")
+
+	err := f.Services.Organization.UpdateSettings(t.Context(), f.Owner.LoadActor(), fixtureSettings,
+		organization.Settings{Name: "Harbor Group", Currency: "EUR", Timezone: "America/New_York"})
+
+	assertFieldError(t, err, "timezone", "error.timezone_locks_today")
+}
+
+func TestUpdateSettings_TimezoneKeepsTodayUnlocked_Succeeds(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+	f.SetNow(testkit.ParseInstant("2026-10-15 06:00"))
+	f.LockPayroll("2026-10-14")
+
+	err := f.Services.Organization.UpdateSettings(t.Context(), f.Owner.LoadActor(), fixtureSettings,
+		organization.Settings{Name: "Harbor Group", Currency: "EUR", Timezone: "America/New_York"})
+
+	assert.NoError(t, err)
+}
+
 func TestListAuditLog_DateFilter_UsesOrganizationTimezone(t *testing.T) {
 	t.Parallel()
 	f := testkit.NewServer(t).CreateFixture()
