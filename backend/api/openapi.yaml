@@ -439,7 +439,8 @@ paths:
       description: |
         A manager sets a pending request to approved or rejected, and revokes an approved one by setting it to
         cancelled. The requester sets a pending request to cancelled. Any other change gets 409 with the current
-        state in details.
+        state in details. If the days span the payroll lock, a revocation moves the locked days to a new approved
+        request, and an approval gets 422 day_off_partly_locked.
       parameters:
         - $ref: "#/components/parameters/Id"
       requestBody:
@@ -1978,6 +1979,7 @@ components:
         - type
         - reason
         - status
+        - isRecorded
         - comment
         - createdAt
       properties:
@@ -2002,6 +2004,9 @@ components:
           type: string
         status:
           $ref: "#/components/schemas/DayOffStatus"
+        isRecorded:
+          type: boolean
+          description: A manager recorded it; the employee did not request it.
         decidedBy:
           $ref: "#/components/schemas/Id"
         decidedByName:
@@ -3196,7 +3201,9 @@ components:
           description: The length of the overtime or of the rest.
     Shift:
       type: object
-      description: A superset of ShiftSummary. Only the venue's managers receive conflicts and warnings.
+      description: |
+        A superset of ShiftSummary. Only the venue's managers receive conflicts and warnings. skippedStartTime and
+        skippedEndTime hold the time as it was entered, and are present only if a DST change skipped it.
       required:
         - id
         - venueId
@@ -3239,6 +3246,10 @@ components:
           $ref: "#/components/schemas/Instant"
         endAt:
           $ref: "#/components/schemas/Instant"
+        skippedStartTime:
+          $ref: "#/components/schemas/TimeOfDay"
+        skippedEndTime:
+          $ref: "#/components/schemas/TimeOfDay"
         status:
           $ref: "#/components/schemas/ShiftStatus"
         note:

@@ -35,6 +35,7 @@ export function buildDayOff(overrides: Partial<Schemas['DayOff']> = {}): Schemas
     type: 'vacation',
     reason: '',
     status: 'pending',
+    isRecorded: false,
     comment: '',
     createdAt: '2026-10-14T10:00:00Z',
     ...overrides,

@@ -62,7 +62,8 @@ paths:
       description: |
         A manager sets a pending request to approved or rejected, and revokes an approved one by setting it to
         cancelled. The requester sets a pending request to cancelled. Any other change gets 409 with the current
-        state in details.
+        state in details. If the days span the payroll lock, a revocation moves the locked days to a new approved
+        request, and an approval gets 422 day_off_partly_locked.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -91,7 +92,8 @@ components:
     DayOffStatus: { type: string, enum: [pending, approved, rejected, cancelled] }
     DayOff:
       type: object
-      required: [id, userId, userName, venueIds, from, to, type, reason, status, comment, createdAt]
+      required:
+        [id, userId, userName, venueIds, from, to, type, reason, status, isRecorded, comment, createdAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         userId: { $ref: '#/components/schemas/Id' }
@@ -105,6 +107,7 @@ components:
         type: { $ref: '#/components/schemas/DayOffType' }
         reason: { type: string }
         status: { $ref: '#/components/schemas/DayOffStatus' }
+        isRecorded: { type: boolean, description: A manager recorded it; the employee did not request it. }
         decidedBy: { $ref: '#/components/schemas/Id' }
         decidedByName: { type: string }
         decidedAt: { $ref: '#/components/schemas/Instant' }

@@ -160,7 +160,9 @@ components:
         durationMinutes: { type: integer, description: The length of the overtime or of the rest. }
     Shift:
       type: object
-      description: A superset of ShiftSummary. Only the venue's managers receive conflicts and warnings.
+      description: |
+        A superset of ShiftSummary. Only the venue's managers receive conflicts and warnings. skippedStartTime and
+        skippedEndTime hold the time as it was entered, and are present only if a DST change skipped it.
       required:
         [
           id,
@@ -191,6 +193,8 @@ components:
         date: { $ref: '#/components/schemas/Date' }
         startAt: { $ref: '#/components/schemas/Instant' }
         endAt: { $ref: '#/components/schemas/Instant' }
+        skippedStartTime: { $ref: '#/components/schemas/TimeOfDay' }
+        skippedEndTime: { $ref: '#/components/schemas/TimeOfDay' }
         status: { $ref: '#/components/schemas/ShiftStatus' }
         note: { type: string }
         version: { type: integer }
