@@ -9,6 +9,7 @@ import (
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/access"
+	"tapshift/backend/internal/calendar"
 	"tapshift/backend/internal/postgres"
 )
 
@@ -38,7 +39,7 @@ func (s *Service) CopyPreviousWeek(ctx context.Context, actor access.Actor, requ
 			return err
 		}
 		var drafts []api.Shift
-		drafts, result = buildCopies(sources, present, roster, actor.Location)
+		drafts, result = buildCopies(sources, present, roster, request.Week, actor.Location)
 		if len(drafts) == 0 {
 			return nil
 		}
@@ -50,57 +51,65 @@ func (s *Service) CopyPreviousWeek(ctx context.Context, actor access.Actor, requ
 	return result, err
 }
 
-// copyKey is equal for shifts that are duplicates: the same interval and employee or, if unassigned, position.
-type copyKey struct {
-	userID, positionID uuid.UUID
-	startUnix, endUnix int64
-}
-
-func getCopyKey(shift api.Shift) copyKey {
-	key := copyKey{userID: getAssigneeID(shift), startUnix: shift.StartAt.Unix(), endUnix: shift.EndAt.Unix()}
-	if shift.UserID == nil {
-		key.positionID = shift.PositionID
-	}
-	return key
-}
-
-// buildCopies moves sources one week forward. The copy of a former employee's shift is unassigned.
-// Each shift in present offsets one duplicate, because identical unassigned shifts are normal.
-func buildCopies(sources, present []api.Shift, roster venueRoster, location *time.Location) ([]api.Shift, api.CopyWeekResult) {
-	presentCounts := map[copyKey]int{}
-	for _, shift := range present {
-		presentCounts[getCopyKey(shift)]++
-	}
-	var drafts []api.Shift
+// buildCopies returns the drafts that the week of monday needs in order to repeat sources.
+// The copy of a former employee's shift is unassigned.
+func buildCopies(sources, present []api.Shift, roster venueRoster, monday calendar.Date, location *time.Location) ([]api.Shift, api.CopyWeekResult) {
+	var copies []api.Shift
+	formerNamesByCopyID := map[uuid.UUID]string{}
 	result := api.CopyWeekResult{ShiftIds: []uuid.UUID{}, FormerEmployeeNames: []string{}}
 	for _, source := range sources {
 		if source.Status == api.ShiftStatusCancelled {
 			result.CancelledCount++
 			continue
 		}
-		draft, err := moveShift(source, source.Date.AddDays(7), location)
+		// After a timezone change, source.Date can differ from the local date of its start.
+		startDate := calendar.DateOf(source.StartAt, location)
+		draft, err := moveShift(source, monday.AddDays(startDate.DaysSince(startDate.StartOfWeek())), location)
 		if err != nil {
 			result.InvalidLengthCount++
 			continue
 		}
 		draft.ID, draft.ClientID, draft.Status = uuid.New(), nil, api.ShiftStatusDraft
-		hasEmployeeLeft := source.UserID != nil && !roster[*source.UserID]
-		if hasEmployeeLeft {
+		if source.UserID != nil && !roster[*source.UserID] {
 			draft.UserID = nil
+			formerNamesByCopyID[draft.ID] = *source.UserName
 		}
-		if key := getCopyKey(draft); presentCounts[key] > 0 {
-			presentCounts[key]--
-			result.AlreadyPresentCount++
-			continue
-		}
-		if hasEmployeeLeft {
-			result.UnassignedCount++
-			result.FormerEmployeeNames = append(result.FormerEmployeeNames, *source.UserName)
-		}
-		drafts = append(drafts, draft)
+		copies = append(copies, draft)
+	}
+
+	drafts := omitPresentCopies(copies, present)
+	result.AlreadyPresentCount = len(copies) - len(drafts)
+	for _, draft := range drafts {
 		result.ShiftIds = append(result.ShiftIds, draft.ID)
+		if name, hasEmployeeLeft := formerNamesByCopyID[draft.ID]; hasEmployeeLeft {
+			result.UnassignedCount++
+			result.FormerEmployeeNames = append(result.FormerEmployeeNames, name)
+		}
 	}
 	slices.Sort(result.FormerEmployeeNames)
 	result.FormerEmployeeNames = slices.Compact(result.FormerEmployeeNames)
 	return drafts, result
+}
+
+// omitPresentCopies returns the copies that have no duplicate in present. Each shift in present offsets
+// one copy, because identical unassigned shifts are normal.
+func omitPresentCopies(copies, present []api.Shift) []api.Shift {
+	unmatched := slices.Clone(present)
+	// takeMatch removes the first shift that satisfies isDuplicate from unmatched, and reports whether there was one.
+	takeMatch := func(isDuplicate func(api.Shift) bool) bool {
+		index := slices.IndexFunc(unmatched, isDuplicate)
+		if index >= 0 {
+			unmatched = slices.Delete(unmatched, index, index+1)
+		}
+		return index >= 0
+	}
+	missing := slices.DeleteFunc(slices.Clone(copies), func(draft api.Shift) bool {
+		return draft.UserID != nil && takeMatch(func(shift api.Shift) bool { return haveSameAssignment(draft, shift) })
+	})
+	// An unassigned copy may have been assigned since, so it matches anyone's shift that is left over.
+	return slices.DeleteFunc(missing, func(draft api.Shift) bool {
+		return draft.UserID == nil && takeMatch(func(shift api.Shift) bool {
+			return draft.PositionID == shift.PositionID && draft.StartAt.Equal(shift.StartAt) && draft.EndAt.Equal(shift.EndAt)
+		})
+	})
 }

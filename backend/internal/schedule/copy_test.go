@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/testkit"
@@ -85,4 +86,85 @@ func TestCopyPreviousWeek_DSTChangeMakesShiftTooLong_IsSkippedAndReported(t *tes
 	createDraft(fixture, testkit.Object{"date": "2026-10-17", "startTime": "14:00", "endTime": "06:00"})
 
 	assert.Equal(t, 1, copyPreviousWeek(fixture, "2026-10-19").InvalidLengthCount)
+}
+
+func TestCopyPreviousWeek_TimeSkippedByDSTChange_CopiesEnteredTime(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	createDraft(fixture, testkit.Object{"date": "2027-03-27", "startTime": "18:00", "endTime": "02:00"})
+
+	shift := getShift(fixture, copyPreviousWeek(fixture, "2027-03-29").ShiftIds[0])
+
+	assert.Equal(t, testkit.ParseInstant("2027-04-04 02:00"), shift.EndAt)
+}
+
+func TestCopyPreviousWeek_IntoAndOutOfDSTChange_RestoresEnteredTime(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	fixture.InsertShift(fixture.Staff, fixture.VenueID, api.ShiftStatusPublished, "2027-03-20 18:00", "2027-03-21 02:00")
+	copyPreviousWeek(fixture, "2027-03-22")
+
+	shift := getShift(fixture, copyPreviousWeek(fixture, "2027-03-29").ShiftIds[0])
+
+	assert.Equal(t, testkit.ParseInstant("2027-04-04 02:00"), shift.EndAt)
+}
+
+func TestCopyPreviousWeek_TimeChangedToEndOfDSTGap_CopiesNewTime(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	draft := createDraft(fixture, testkit.Object{"date": "2027-03-27", "startTime": "18:00", "endTime": "02:00"})
+	fixture.Manager.Patch(getShiftPath(draft.ID), testkit.Object{"version": 1, "startTime": "18:00", "endTime": "03:00"}).RequireSuccess()
+
+	shift := getShift(fixture, copyPreviousWeek(fixture, "2027-03-29").ShiftIds[0])
+
+	assert.Equal(t, testkit.ParseInstant("2027-04-04 03:00"), shift.EndAt)
+}
+
+func TestCopyPreviousWeek_TimezoneChangeMovedStartToPreviousDay_CopiesSevenDaysLater(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	source := createDraft(fixture, testkit.Object{"date": "2027-02-02", "startTime": "00:00", "endTime": "06:00"})
+	fixture.Exec(`UPDATE organizations SET timezone = 'Europe/Lisbon'`)
+
+	shift := getShift(fixture, copyPreviousWeek(fixture, "2027-02-08").ShiftIds[0])
+
+	assert.Equal(t, source.StartAt.AddDate(0, 0, 7), shift.StartAt)
+}
+
+func TestCopyPreviousWeek_TimezoneChangeMovedStartToPreviousWeek_CopiesIntoRequestedWeek(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	createDraft(fixture, testkit.Object{"date": "2027-02-01", "startTime": "00:00", "endTime": "06:00"})
+	fixture.Exec(`UPDATE organizations SET timezone = 'Europe/Lisbon'`)
+
+	shift := getShift(fixture, copyPreviousWeek(fixture, "2027-02-08").ShiftIds[0])
+
+	assert.Equal(t, "2027-02-14", shift.Date.String())
+}
+
+func TestCopyPreviousWeek_RepeatedAfterOpenCopyWasAssigned_AddsNothing(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	insertEveningShift(fixture, api.ShiftStatusPublished)
+	fixture.Staff.Deactivate()
+	copyID := copyPreviousWeek(fixture, "2026-10-19").ShiftIds[0]
+	fixture.Manager.Patch(getShiftPath(copyID), testkit.Object{"version": 1, "userId": fixture.Manager.ID}).RequireSuccess()
+
+	result := copyPreviousWeek(fixture, "2026-10-19")
+
+	assert.Empty(t, result.ShiftIds)
+	assert.Equal(t, 1, result.AlreadyPresentCount)
+}
+
+func TestCopyPreviousWeek_OpenShiftBesideEmployeesPresentShift_IsCopied(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	createDraft(fixture, testkit.Object{"userId": nil})
+	createDraft(fixture, nil)
+	createDraft(fixture, testkit.Object{"date": "2026-10-19"})
+
+	result := copyPreviousWeek(fixture, "2026-10-19")
+
+	require.Len(t, result.ShiftIds, 1)
+	assert.Nil(t, getShift(fixture, result.ShiftIds[0]).UserID)
 }

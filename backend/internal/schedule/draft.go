@@ -99,13 +99,12 @@ func buildDrafts(ctx context.Context, tx *postgres.Tx, actor access.Actor, venue
 		if err := validator.validatePosition(request.PositionID); err != nil {
 			return nil, err
 		}
-		startAt, endAt, err := validator.resolveTiming(request.Date, shiftTiming{request.TemplateID, request.StartTime, request.EndTime})
+		draft := api.Shift{
+			ID: uuid.New(), ClientID: cmp.Or(request.ClientID, new(uuid.New())), UserID: request.UserID, PositionID: request.PositionID,
+		}
+		drafts[index], err = validator.applyTiming(draft, request.Date, shiftTiming{request.TemplateID, request.StartTime, request.EndTime})
 		if err != nil {
 			return nil, err
-		}
-		drafts[index] = api.Shift{
-			ID: uuid.New(), ClientID: cmp.Or(request.ClientID, new(uuid.New())), UserID: request.UserID,
-			PositionID: request.PositionID, TemplateID: request.TemplateID, Date: request.Date, StartAt: startAt, EndAt: endAt,
 		}
 		if request.Note != nil {
 			drafts[index].Note = strings.TrimSpace(*request.Note)
@@ -118,10 +117,11 @@ func buildDrafts(ctx context.Context, tx *postgres.Tx, actor access.Actor, venue
 // insertDrafts stores drafts in one statement, skipping those whose ClientID the actor has used before.
 func insertDrafts(ctx context.Context, tx *postgres.Tx, actor access.Actor, venueID uuid.UUID, drafts []api.Shift) error {
 	_, err := tx.Exec(ctx, `
-		INSERT INTO shifts (org_id, venue_id, created_by, id, client_id, user_id, position_id, template_id, date, start_at, end_at, note)
+		INSERT INTO shifts (org_id, venue_id, created_by, id, client_id, user_id, position_id, template_id,
+			date, start_at, end_at, skipped_start_time, skipped_end_time, note)
 		SELECT $1, $2, $3, draft.* FROM json_to_recordset($4) AS draft (
 			id uuid, "clientId" uuid, "userId" uuid, "positionId" uuid, "templateId" uuid,
-			date date, "startAt" timestamptz, "endAt" timestamptz, note text)
+			date date, "startAt" timestamptz, "endAt" timestamptz, "skippedStartTime" time, "skippedEndTime" time, note text)
 		ON CONFLICT (created_by, client_id) WHERE client_id IS NOT NULL DO NOTHING`,
 		actor.OrgID, venueID, actor.UserID, drafts)
 	if err != nil {

@@ -146,7 +146,7 @@ func lockUsersAndShift(ctx context.Context, tx *postgres.Tx, orgID, shiftID uuid
 }
 
 // applyUpdate returns shift with the validated fields of request. Its name fields are not updated.
-func (v shiftValidator) applyUpdate(shift api.Shift, request api.UpdateShiftRequest) (updated api.Shift, err error) {
+func (v shiftValidator) applyUpdate(shift api.Shift, request api.UpdateShiftRequest) (api.Shift, error) {
 	if request.Unassign || (request.UserID != nil && *request.UserID != getAssigneeID(shift)) {
 		if err := v.validateAssignee(request.UserID); err != nil {
 			return api.Shift{}, err
@@ -167,9 +167,7 @@ func (v shiftValidator) applyUpdate(shift api.Shift, request api.UpdateShiftRequ
 		date = *request.Date
 	}
 	if timing := (shiftTiming{request.TemplateID, request.StartTime, request.EndTime}); timing != (shiftTiming{}) {
-		shift.Date, shift.TemplateID = date, request.TemplateID
-		shift.StartAt, shift.EndAt, err = v.resolveTiming(date, timing)
-		return shift, err
+		return v.applyTiming(shift, date, timing)
 	}
 	if date != shift.Date {
 		return moveShift(shift, date, v.location)
@@ -223,9 +221,9 @@ func (s *Service) saveShift(ctx context.Context, tx *postgres.Tx, actor access.A
 func (s *Service) storeShift(ctx context.Context, tx *postgres.Tx, actor access.Actor, before, after api.Shift) (api.Shift, error) {
 	_, err := tx.Exec(ctx, `
 		UPDATE shifts SET user_id = $3, position_id = $4, template_id = $5, date = $6, start_at = $7, end_at = $8,
-			note = $9, status = $10, version = version + 1
+			skipped_start_time = $9, skipped_end_time = $10, note = $11, status = $12, version = version + 1
 		WHERE org_id = $1 AND id = $2`, actor.OrgID, after.ID, after.UserID, after.PositionID, after.TemplateID,
-		after.Date, after.StartAt, after.EndAt, after.Note, after.Status)
+		after.Date, after.StartAt, after.EndAt, after.SkippedStartTime, after.SkippedEndTime, after.Note, after.Status)
 	if err != nil {
 		return api.Shift{}, fmt.Errorf("update shift: %w", err)
 	}

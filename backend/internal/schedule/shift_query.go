@@ -18,7 +18,8 @@ const selectShiftSQL = `
 	SELECT shifts.id, shifts.client_id, shifts.venue_id, venues.name AS venue_name,
 		shifts.user_id, users.display_name AS user_name, shifts.position_id, positions.name AS position_name,
 		shifts.template_id, shift_templates.name AS template_name,
-		shifts.date, shifts.start_at, shifts.end_at, shifts.status, shifts.note, shifts.version
+		shifts.date, shifts.start_at, shifts.end_at, shifts.skipped_start_time, shifts.skipped_end_time,
+		shifts.status, shifts.note, shifts.version
 	FROM shifts
 	JOIN venues ON venues.id = shifts.venue_id
 	JOIN positions ON positions.id = shifts.position_id

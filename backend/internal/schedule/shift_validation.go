@@ -1,6 +1,7 @@
 package schedule
 
 import (
+	"cmp"
 	"context"
 	"slices"
 	"time"
@@ -86,40 +87,51 @@ func (v shiftValidator) validatePosition(positionID uuid.UUID) error {
 	return nil
 }
 
-// resolveTiming returns the instants of timing on date.
-func (v shiftValidator) resolveTiming(date calendar.Date, timing shiftTiming) (startAt, endAt time.Time, err error) {
+// applyTiming returns shift on date, with the template or the times of timing.
+func (v shiftValidator) applyTiming(shift api.Shift, date calendar.Date, timing shiftTiming) (api.Shift, error) {
+	shift.TemplateID = timing.templateID
 	switch {
 	case timing.templateID == nil && timing.startTime != nil && timing.endTime != nil:
-		return resolveShiftInterval(date, *timing.startTime, *timing.endTime, v.location)
+		return applyLocalTimes(shift, date, *timing.startTime, *timing.endTime, v.location)
 	case timing.templateID != nil && timing.startTime == nil && timing.endTime == nil:
 		index := slices.IndexFunc(v.templates, func(template api.ShiftTemplate) bool { return template.ID == *timing.templateID })
 		if index < 0 {
-			return time.Time{}, time.Time{}, apperror.ErrNotFound.WithField("templateId")
+			return api.Shift{}, apperror.ErrNotFound.WithField("templateId")
 		}
-		return resolveShiftInterval(date, v.templates[index].Start, v.templates[index].End, v.location)
+		return applyLocalTimes(shift, date, v.templates[index].Start, v.templates[index].End, v.location)
 	default:
-		return time.Time{}, time.Time{}, errShiftTimesRequired
+		return api.Shift{}, errShiftTimesRequired
 	}
 }
 
-// resolveShiftInterval converts local times to instants. An endTime before startTime is on the next day.
+// applyLocalTimes returns shift on date from startTime to endTime. An endTime before startTime is on the next day.
 // The length limits apply to elapsed time, which a DST change lengthens or shortens.
-func resolveShiftInterval(date calendar.Date, startTime, endTime calendar.TimeOfDay, location *time.Location) (startAt, endAt time.Time, err error) {
+func applyLocalTimes(shift api.Shift, date calendar.Date, startTime, endTime calendar.TimeOfDay, location *time.Location) (api.Shift, error) {
 	endDate := date
 	if endTime < startTime {
 		endDate = date.AddDays(1)
 	}
-	startAt, endAt = calendar.ToInstant(date, startTime, location), calendar.ToInstant(endDate, endTime, location)
-	if length := endAt.Sub(startAt); length < minShiftLength || length > maxShiftLength {
-		return time.Time{}, time.Time{}, errShiftLength
+	shift.Date = date
+	shift.StartAt, shift.SkippedStartTime = resolveLocalTime(date, startTime, location)
+	shift.EndAt, shift.SkippedEndTime = resolveLocalTime(endDate, endTime, location)
+	if length := shift.EndAt.Sub(shift.StartAt); length < minShiftLength || length > maxShiftLength {
+		return api.Shift{}, errShiftLength
 	}
-	return startAt, endAt, nil
+	return shift, nil
 }
 
-// moveShift returns shift on date, at the same local times.
-func moveShift(shift api.Shift, date calendar.Date, location *time.Location) (moved api.Shift, err error) {
-	startTime, endTime := calendar.TimeOfDayOf(shift.StartAt, location), calendar.TimeOfDayOf(shift.EndAt, location)
-	shift.Date = date
-	shift.StartAt, shift.EndAt, err = resolveShiftInterval(date, startTime, endTime, location)
-	return shift, err
+// resolveLocalTime returns the instant of timeOfDay on date. skippedTime is timeOfDay if a DST change skips it, and nil otherwise.
+func resolveLocalTime(date calendar.Date, timeOfDay calendar.TimeOfDay, location *time.Location) (instant time.Time, skippedTime *calendar.TimeOfDay) {
+	instant = calendar.ToInstant(date, timeOfDay, location)
+	if calendar.TimeOfDayOf(instant, location) != timeOfDay {
+		return instant, &timeOfDay
+	}
+	return instant, nil
+}
+
+// moveShift returns shift on date, at the local times that were entered for it.
+func moveShift(shift api.Shift, date calendar.Date, location *time.Location) (api.Shift, error) {
+	startTime := cmp.Or(shift.SkippedStartTime, new(calendar.TimeOfDayOf(shift.StartAt, location)))
+	endTime := cmp.Or(shift.SkippedEndTime, new(calendar.TimeOfDayOf(shift.EndAt, location)))
+	return applyLocalTimes(shift, date, *startTime, *endTime, location)
 }
