@@ -37,6 +37,21 @@ test('adds a tapped shift in the usual position', async () => {
   );
 });
 
+test('asks for the position of a tapped employee who holds none', async () => {
+  const { fakeApi } = await openBuilder({
+    employees: [
+      buildEmployee({ positionIds: [] }),
+      buildEmployee({ id: 'employee-2', displayName: 'Eva Moreau' }),
+    ],
+  });
+  await addEveningOnMonday();
+
+  await pressControl('button', 'Add 1 shift');
+
+  expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+  expect(fakeApi.listRequests('post', '/shifts/batch')).toEqual([]);
+});
+
 test('removes a refused shift and shows the reason', async () => {
   const { fakeApi } = await openBuilder();
   fakeApi.fail('post', '/shifts/batch', 422, {

@@ -1,14 +1,14 @@
 import type { Schemas } from '../../../api/types';
 import type { Employee, ScheduleWeek } from './scheduleWeek';
 
-/** Returns `preferredId` if the employee holds it, otherwise their usual position, otherwise the first one. */
+/** Returns `preferredId` if the employee holds it, otherwise their usual position, or undefined if they hold none. */
 export function getEmployeePosition(
   positions: Schemas['Position'][],
   employee: Employee,
   preferredId?: string,
 ) {
   const positionId = employee.positionIds.find((id) => id === preferredId) ?? employee.positionIds[0];
-  return positions.find((position) => position.id === positionId) ?? positions[0];
+  return positions.find((position) => position.id === positionId);
 }
 
 /** Returns the most common position of the week's shifts or, in an empty week, of the employees' usual positions. */

@@ -10,7 +10,7 @@ export interface CellAddress {
 }
 
 export interface FormRequest {
-  /** An empty `positionId` is replaced by the form's default. */
+  /** Without an employee, an empty `positionId` is replaced by the form's default. */
   initialValues: ShiftFormValues;
   /** The shift to edit. Without it the form adds shifts. */
   shift?: Shift;

@@ -54,7 +54,8 @@ export function useCellActions(
       const { employee } = row;
       const position = employee && getEmployeePosition(positions, employee, positionFilterId);
       const isTemplatePresent = cell.shifts.some((shift) => shift.templateId === template?.id);
-      if (!template || isTemplatePresent || !employee?.isSchedulable || !position) return openCell(row, cell);
+      if (!template || isTemplatePresent || !employee?.isSchedulable) return openCell(row, cell);
+      if (!position) return openNewShiftForm(row, cell.date);
 
       const draft = buildOptimisticDraft({
         clientId: randomUUID(),

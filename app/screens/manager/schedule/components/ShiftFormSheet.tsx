@@ -57,7 +57,11 @@ export function ShiftFormSheet({
   const toast = useToast();
   const { formatDate } = useFormatter();
   const { shiftTemplates } = useProfile();
-  const defaultPositionId = settings.lastUnassignedPositionId ?? findMostCommonPositionId(schedule) ?? '';
+  // An employee comes with their own position. If they hold none, the manager has to choose.
+  const hasEmployee = schedule.employees.some(({ id }) => id === initialValues.userId);
+  const defaultPositionId = hasEmployee
+    ? ''
+    : (settings.lastUnassignedPositionId ?? findMostCommonPositionId(schedule) ?? '');
   const form = useForm<ShiftFormValues>({
     resolver: zodResolver(createShiftFormSchema(t)),
     defaultValues: { ...initialValues, positionId: initialValues.positionId || defaultPositionId },
