@@ -70,13 +70,7 @@ func (s *Service) notifyTransferChange(ctx context.Context, tx *postgres.Tx, act
 	venueIDs := []uuid.UUID{shift.VenueID}
 	switch {
 	case action == transferOffered:
-		colleagueIDs, err := listEligibleUserIDs(ctx, tx, actor.OrgID, []api.Shift{shift})
-		if err != nil {
-			return err
-		}
-		message := buildTransferMessage("shiftOffered", transfer, shift, actor)
-		message.EmailIfUnread = false // An offer changes nothing in the recipient's schedule.
-		return s.notifications.NotifyUsers(ctx, tx, actor, colleagueIDs, message)
+		return s.notifyOffer(ctx, tx, actor, transfer, shift)
 	case transfer.Status == api.ShiftTransferStatusPending:
 		// A manager who is a party cannot decide the transfer.
 		message := buildTransferMessage("shiftTransferPending", transfer, shift, actor)
@@ -86,6 +80,22 @@ func (s *Service) notifyTransferChange(ctx context.Context, tx *postgres.Tx, act
 	default:
 		return nil
 	}
+}
+
+// notifyOffer notifies the colleagues who can take the actor's shift or, if there are none, the venue's managers.
+func (s *Service) notifyOffer(ctx context.Context, tx *postgres.Tx, actor access.Actor, transfer api.ShiftTransfer, shift api.Shift) error {
+	eligibleIDs, err := listEligibleUserIDs(ctx, tx, actor.OrgID, []api.Shift{shift})
+	if err != nil {
+		return err
+	}
+	colleagueIDs := slices.DeleteFunc(eligibleIDs, func(userID uuid.UUID) bool { return userID == actor.UserID })
+	if len(colleagueIDs) == 0 {
+		message := buildTransferMessage("shiftOfferWithoutCandidates", transfer, shift, actor)
+		return s.notifications.NotifyManagers(ctx, tx, actor, []uuid.UUID{shift.VenueID}, message)
+	}
+	message := buildTransferMessage("shiftOffered", transfer, shift, actor)
+	message.EmailIfUnread = false // An offer changes nothing in the recipient's schedule.
+	return s.notifications.NotifyUsers(ctx, tx, actor, colleagueIDs, message)
 }
 
 // notifyClaimableChange handles a manager's change to a published shift: it tells the parties that

@@ -55,6 +55,16 @@ func TestOfferShift_Colleagues_NotifiesOnlyThoseWithoutConflict(t *testing.T) {
 	assert.Empty(t, fixture.Manager.ListNotificationKinds())
 }
 
+func TestOfferShift_NoEligibleColleague_NotifiesManagers(t *testing.T) {
+	t.Parallel()
+	fixture := createTransferFixture(t)
+	fixture.Exec(`DELETE FROM user_positions WHERE user_id <> $1`, fixture.Staff.ID)
+
+	offerShift(fixture.Staff, fixture.shiftID).RequireSuccess()
+
+	assert.Equal(t, []string{"shiftOfferWithoutCandidates"}, fixture.Manager.ListNotificationKinds())
+}
+
 func TestOfferShift_AlreadyOffered_ReturnsConflict(t *testing.T) {
 	t.Parallel()
 	fixture := createTransferFixture(t)

@@ -18,6 +18,7 @@ import { canDecideTransfer, canWithdrawTransfer } from '../../../utils/requestAc
 import { ShiftDetails } from '../../staff/shift-detail/components/ShiftDetails';
 import { DecisionCard } from '../request-parts/DecisionCard';
 import { ClaimAction } from './components/ClaimAction';
+import { ReassignOfferAction } from './components/ReassignOfferAction';
 import { TransferDecisionButtons } from './components/TransferDecisionButtons';
 import { TransferHeader } from './components/TransferHeader';
 import { TransferImpactBanner } from './components/TransferImpactBanner';
@@ -89,6 +90,7 @@ function TransferDetails({ transfer }: { transfer: Schemas['ShiftTransfer'] }) {
         </Text>
         <ShiftDetails shift={shift} />
       </Card>
+      {profile.role !== 'staff' && <ReassignOfferAction transfer={transfer} />}
     </>
   );
 }
