@@ -114,10 +114,10 @@ func (s *Service) insertDayOff(ctx context.Context, tx *postgres.Tx, actor acces
 	}
 	_, err := tx.Exec(ctx, `
 		INSERT INTO day_off_requests
-			(id, org_id, user_id, from_date, to_date, type, reason, client_id, status, decided_by, decided_at, created_at)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
+			(id, org_id, user_id, from_date, to_date, type, reason, client_id, status, decided_by, decided_at, created_at, is_recorded)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`,
 		id, actor.OrgID, userID, request.From, request.To, request.Type, strings.TrimSpace(request.Reason), request.ClientID,
-		status, decidedBy, decidedAt, now)
+		status, decidedBy, decidedAt, now, action == dayOffRecorded)
 	if err != nil {
 		return uuid.Nil, fmt.Errorf("insert day off: %w", err)
 	}

@@ -156,3 +156,12 @@ func TestRecordAbsence_DeactivatedEmployee_ReturnsNotFound(t *testing.T) {
 
 	fixture.Manager.Post("/absences", buildAbsenceBody(fixture.Staff, "2026-10-14")).RequireError(http.StatusNotFound, "not_found")
 }
+
+func TestRecordAbsence_Employee_IsMarkedAsRecorded(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+
+	dayOff := testkit.Decode[api.DayOff](fixture.Manager.Post("/absences", buildAbsenceBody(fixture.Staff, "2026-10-14")))
+
+	assert.True(t, dayOff.IsRecorded)
+}

@@ -18,7 +18,7 @@ import (
 const selectDayOffSQL = `
 	SELECT request.id, request.user_id, requester.display_name AS user_name,
 		ARRAY(SELECT venue_id FROM user_venues WHERE user_id = request.user_id ORDER BY venue_id) AS venue_ids,
-		request.from_date AS "from", request.to_date AS "to", request.type, request.reason, request.status,
+		request.from_date AS "from", request.to_date AS "to", request.type, request.reason, request.status, request.is_recorded,
 		request.decided_by, decider.display_name AS decided_by_name, request.decided_at, request.comment, request.created_at
 	FROM day_off_requests AS request
 	JOIN users AS requester ON requester.id = request.user_id

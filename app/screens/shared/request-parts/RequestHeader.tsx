@@ -15,19 +15,23 @@ interface Props {
   /** What kind of request it is. */
   label: string;
   createdAt: string;
+  /** Whether the employee asked for it or a manager recorded it. */
+  origin?: 'asked' | 'recorded';
   status: keyof typeof requestStatusTones;
 }
 
 /** The first row of a request's card: who asked for what, when, and its status. */
-export function RequestHeader({ name, label, createdAt, status }: Props) {
+export function RequestHeader({ name, label, createdAt, origin = 'asked', status }: Props) {
   const t = useTranslation();
   const today = useToday();
   const { formatDate, timeZone } = useFormatter();
   const createdDate = getDateOf(createdAt, timeZone);
   const createdText =
     createdDate === today
-      ? t('daysOff.askedToday')
-      : t('daysOff.askedOn', { date: formatDate(createdDate, 'dayMonthShort') });
+      ? t(origin === 'asked' ? 'daysOff.askedToday' : 'daysOff.recordedToday')
+      : t(origin === 'asked' ? 'daysOff.askedOn' : 'daysOff.recordedOn', {
+          date: formatDate(createdDate, 'dayMonthShort'),
+        });
   return (
     <CardHeader
       leading={<Avatar name={name} />}

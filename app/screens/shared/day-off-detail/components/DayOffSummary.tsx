@@ -16,6 +16,7 @@ export function DayOffSummary({ dayOff }: { dayOff: Schemas['DayOff'] }) {
         name={dayOff.userName}
         label={t(`daysOff.type.${dayOff.type}`)}
         createdAt={dayOff.createdAt}
+        origin={dayOff.isRecorded ? 'recorded' : 'asked'}
         status={dayOff.status}
       />
       <View className="gap-0.5">
