@@ -24,14 +24,17 @@ const (
 	dayOffRejected  dayOffAction = "reject"
 	dayOffCancelled dayOffAction = "cancel"
 	dayOffRevoked   dayOffAction = "revoke"
+	// dayOffPartlyRevoked is a revocation that leaves the days through the payroll lock approved.
+	dayOffPartlyRevoked dayOffAction = "revokePart"
 )
 
 // dayOffDecisionKinds maps a manager's action to the notification that the requester gets.
 var dayOffDecisionKinds = map[dayOffAction]string{
-	dayOffRecorded: "dayOffRecorded",
-	dayOffApproved: "dayOffApproved",
-	dayOffRejected: "dayOffRejected",
-	dayOffRevoked:  "dayOffRevoked",
+	dayOffRecorded:      "dayOffRecorded",
+	dayOffApproved:      "dayOffApproved",
+	dayOffRejected:      "dayOffRejected",
+	dayOffRevoked:       "dayOffRevoked",
+	dayOffPartlyRevoked: "dayOffPartlyRevoked",
 }
 
 // recordDayOffChange writes the audit record, notifications and live events for a stored change.

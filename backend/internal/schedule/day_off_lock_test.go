@@ -1,8 +1,11 @@
 package schedule_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
+
+	"github.com/stretchr/testify/assert"
 
 	"tapshift/backend/api"
 	"tapshift/backend/internal/testkit"
@@ -24,20 +27,55 @@ func TestRecordAbsence_StartsOnLockedDate_IsRefused(t *testing.T) {
 	response.RequireError(http.StatusConflict, "payroll_locked")
 }
 
-func TestUpdateDayOff_ApprovalStartsOnLockedDate_IsRefused(t *testing.T) {
+func TestUpdateDayOff_ApprovalOfLockedDays_IsRefused(t *testing.T) {
 	t.Parallel()
 	fixture := createLockedFixture(t)
-	id := fixture.InsertDayOff(fixture.Staff, "pending", "2026-10-11", "2026-10-12")
+	id := fixture.InsertDayOff(fixture.Staff, "pending", "2026-10-10", "2026-10-11")
 
 	setDayOffStatus(fixture.Manager, id, api.DayOffStatusApproved).RequireError(http.StatusConflict, "payroll_locked")
 }
 
-func TestUpdateDayOff_RevocationStartsOnLockedDate_IsRefused(t *testing.T) {
+func TestUpdateDayOff_ApprovalSpansLock_NamesFirstDateToRecord(t *testing.T) {
 	t.Parallel()
 	fixture := createLockedFixture(t)
-	id := fixture.InsertDayOff(fixture.Staff, "approved", "2026-10-11", "2026-10-12")
+	id := fixture.InsertDayOff(fixture.Staff, "pending", "2026-10-11", "2026-10-20")
+
+	body := setDayOffStatus(fixture.Manager, id, api.DayOffStatusApproved).RequireError(http.StatusUnprocessableEntity, "day_off_partly_locked")
+
+	assert.Regexp(t, `record an absence from [^,]*12`, body.Message)
+}
+
+func TestUpdateDayOff_RevocationOfLockedDays_IsRefused(t *testing.T) {
+	t.Parallel()
+	fixture := createLockedFixture(t)
+	id := fixture.InsertDayOff(fixture.Staff, "approved", "2026-10-10", "2026-10-11")
 
 	setDayOffStatus(fixture.Manager, id, api.DayOffStatusCancelled).RequireError(http.StatusConflict, "payroll_locked")
+}
+
+func TestUpdateDayOff_RevocationSpansLock_KeepsLockedDaysApproved(t *testing.T) {
+	t.Parallel()
+	fixture := createLockedFixture(t)
+	id := fixture.InsertDayOff(fixture.Staff, "approved", "2026-10-08", "2026-10-20")
+
+	setDayOffStatus(fixture.Manager, id, api.DayOffStatusCancelled).RequireSuccess()
+
+	var periods []string
+	for _, dayOff := range testkit.Decode[api.DayOffList](fixture.Staff.Get("/me/day-offs")).Items {
+		periods = append(periods, fmt.Sprintf("%s %s %s", dayOff.From, dayOff.To, dayOff.Status))
+	}
+	assert.ElementsMatch(t, []string{"2026-10-08 2026-10-11 approved", "2026-10-12 2026-10-20 cancelled"}, periods)
+}
+
+func TestUpdateDayOff_RevocationSpansLockAndIsRepeated_NotifiesRequesterOnce(t *testing.T) {
+	t.Parallel()
+	fixture := createLockedFixture(t)
+	id := fixture.InsertDayOff(fixture.Staff, "approved", "2026-10-08", "2026-10-20")
+
+	setDayOffStatus(fixture.Manager, id, api.DayOffStatusCancelled).RequireSuccess()
+	setDayOffStatus(fixture.Manager, id, api.DayOffStatusCancelled).RequireSuccess()
+
+	assert.Equal(t, []string{"dayOffPartlyRevoked"}, fixture.Staff.ListNotificationKinds())
 }
 
 func TestUpdateDayOff_RejectionStartsOnLockedDate_Succeeds(t *testing.T) {

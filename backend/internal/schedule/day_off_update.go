@@ -45,11 +45,8 @@ func (s *Service) UpdateDayOff(ctx context.Context, actor access.Actor, id uuid.
 		if err != nil {
 			return err
 		}
-		// The payroll sheet counts approved days off.
-		if action == dayOffApproved || action == dayOffRevoked {
-			if err := organization.RequirePayrollOpen(ctx, tx, actor.OrgID, dayOff.From); err != nil {
-				return err
-			}
+		if action, err = applyPayrollLock(ctx, tx, actor.OrgID, dayOff, action); err != nil {
+			return err
 		}
 		_, err = tx.Exec(ctx, `UPDATE day_off_requests SET status = $2, comment = $3, decided_by = $4, decided_at = $5 WHERE id = $1`,
 			id, request.Status, strings.TrimSpace(request.Comment), actor.UserID, s.Now())

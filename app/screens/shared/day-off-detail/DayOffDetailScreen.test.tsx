@@ -1,12 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildProfile } from '../../../../dev/fake-api/account';
 import { buildDayOff } from '../../../../dev/fake-api/requests';
 import type { Schemas } from '../../../api/types';
 import { navigateTo, renderApp } from '../../../../dev/testing/renderApp';
 import { pressSheetButton, startRequestsApi } from '../../../../dev/testing/requests';
 
-async function openDayOff(role: Schemas['Role'], overrides: Partial<Schemas['DayOff']>) {
-  const fakeApi = await startRequestsApi({ role });
+async function openDayOff(
+  role: Schemas['Role'],
+  overrides: Partial<Schemas['DayOff']>,
+  payrollLockedThrough?: string,
+) {
+  const organization = { ...buildProfile().organization, payrollLockedThrough };
+  const fakeApi = await startRequestsApi({ role, organization });
   let dayOff = buildDayOff(overrides);
   fakeApi.on('get', '/day-offs/{id}', () => dayOff);
   fakeApi.on('patch', '/day-offs/{id}', ({ body }) => (dayOff = { ...dayOff, ...body }));
@@ -50,4 +56,20 @@ test('lets a manager revoke approved days off', async () => {
   await pressSheetButton('Revoke these days off?', 'Revoke days off');
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
+test('says which days a revocation removes when they span the payroll lock', async () => {
+  await openDayOff('manager', { userId: 'user-2', status: 'approved' }, '2099-01-13');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Revoke days off' }));
+
+  expect(
+    await screen.findByText(/ · 2 days\s+Payroll is locked through .*13.*stay approved/),
+  ).toBeOnTheScreen();
+});
+
+test('words an absence that a manager entered as recorded', async () => {
+  await openDayOff('staff', { status: 'approved', isRecorded: true });
+
+  expect(screen.getByText(/^Vacation · recorded/)).toBeOnTheScreen();
 });

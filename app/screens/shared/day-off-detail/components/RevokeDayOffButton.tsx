@@ -3,19 +3,32 @@ import { useState } from 'react';
 import type { Schemas } from '../../../../api/types';
 import { Button } from '../../../../components/Button';
 import { CommentSheet } from '../../../../components/CommentSheet';
+import { useProfile } from '../../../../context/ProfileContext';
 import { useUpdateDayOff } from '../../../../hooks/useDayOffs';
+import { useFormatter } from '../../../../hooks/useFormatter';
 import { useToast } from '../../../../hooks/useToast';
 import { useTranslation } from '../../../../i18n/useTranslation';
+import { addDays } from '../../../../utils/date';
 import { joinDetails } from '../../../../utils/text';
 import { useRequestText } from '../../request-parts/useRequestText';
 
-/** Lets a manager revoke approved days off. */
+/** Lets a manager revoke approved days off. If they span the payroll lock, the locked ones stay approved. */
 export function RevokeDayOffButton({ dayOff }: { dayOff: Schemas['DayOff'] }) {
   const t = useTranslation();
   const toast = useToast();
+  const lockDate = useProfile().organization.payrollLockedThrough;
+  const { formatDate } = useFormatter();
   const { formatDayOffPeriod } = useRequestText();
   const { mutateAsync: updateDayOff } = useUpdateDayOff(dayOff.id);
   const [isOpen, setIsOpen] = useState(false);
+
+  function describeRevocation() {
+    const { userName, from, to } = dayOff;
+    const spansLock = lockDate !== undefined && from <= lockDate && lockDate < to;
+    if (!spansLock) return joinDetails(userName, formatDayOffPeriod(dayOff));
+    const summary = joinDetails(userName, formatDayOffPeriod({ from: addDays(lockDate, 1), to }));
+    return `${summary}\n\n${t('daysOff.revoke.lockedDaysStay', { date: formatDate(lockDate) })}`;
+  }
 
   async function revokeApproval(comment: string) {
     await updateDayOff({ status: 'cancelled', comment });
@@ -29,7 +42,7 @@ export function RevokeDayOffButton({ dayOff }: { dayOff: Schemas['DayOff'] }) {
         isOpen={isOpen}
         isDestructive
         title={t('daysOff.revoke.title')}
-        message={joinDetails(dayOff.userName, formatDayOffPeriod(dayOff))}
+        message={describeRevocation()}
         fieldLabel={t('daysOff.comment')}
         confirmLabel={t('daysOff.revoke.action')}
         onSubmit={revokeApproval}
