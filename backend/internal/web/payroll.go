@@ -17,6 +17,7 @@ type payrollData struct {
 	// Report is nil if the filter is invalid.
 	Report          *api.HoursReport
 	UnreviewedItems []api.UnreviewedItem
+	MissedShifts    api.MissedShiftList
 	// IsPartial means that the period has not ended, so an export stops after yesterday.
 	IsPartial    bool
 	Periods      []periodLink
@@ -47,6 +48,8 @@ func (s *site) renderPayroll(c *requestContext, actionErr error) error {
 		f.addError(err)
 		if err == nil {
 			data.Report, data.UnreviewedItems = &report, report.UnreviewedItems
+			data.MissedShifts, err = s.Payroll.ListMissedShifts(c.Context(), c.actor, filter)
+			f.addError(err)
 		}
 	}
 	f.addError(actionErr)

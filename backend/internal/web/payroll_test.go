@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"tapshift/backend/api"
 	"tapshift/backend/internal/testkit"
 )
 
@@ -17,6 +18,16 @@ func TestPayrollPage_ClosedEntry_ShowsCostInCurrentMonth(t *testing.T) {
 	page := newSignedInBrowser(f, f.Manager).get("/admin/payroll")
 
 	assert.Equal(t, "Total 6:30 0:00 €65.00", page.getText("tfoot"))
+}
+
+func TestPayrollPage_ShiftWithoutEntry_NamesTheEmployee(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+	f.InsertShift(f.Staff, f.VenueID, api.ShiftStatusPublished, "2026-10-05 12:00", "2026-10-05 18:00")
+
+	page := newSignedInBrowser(f, f.Manager).get("/admin/payroll")
+
+	assert.Contains(t, page.getText("#missed-shifts"), "Ana Staff")
 }
 
 func TestPayrollPage_ReversedPeriod_ShowsFieldError(t *testing.T) {

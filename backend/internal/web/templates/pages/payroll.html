@@ -22,6 +22,7 @@
     <button class="button">{{t "web.common.apply"}}</button>
   </form>
   {{if .Data.UnreviewedItems}}{{template "unreviewedItems" .}}{{end}}
+  {{if .Data.MissedShifts.Count}}{{template "missedShifts" .}}{{end}}
   {{if not .Data.Report}}
   {{else if .Data.Report.Rows}}
     {{template "report" .}}
@@ -50,6 +51,23 @@
             {{range .Flags}}<span class="badge warning">{{t (print "web.value." .)}}</span>{{end}}
           </div>
         </li>
+      {{end}}
+    </ul>
+  </details>
+{{end}}
+
+{{define "missedShifts"}}
+  <details class="card disclosure">
+    <summary>
+      <div class="identity">
+        <span class="avatar warning">{{template "icon" "time"}}</span>
+        <div><h2>{{t "web.payroll.missedShifts" "Number" .Data.MissedShifts.Count}}</h2><p class="muted">{{t "web.payroll.missedShiftsText"}}</p></div>
+      </div>
+      {{template "icon" "chevron-forward"}}
+    </summary>
+    <ul class="list" id="missed-shifts">
+      {{range .Data.MissedShifts.Items}}
+        <li><div><strong>{{.UserName}}</strong><p class="hint">{{.VenueName}} · {{$.FormatInstant .StartAt}}</p></div></li>
       {{end}}
     </ul>
   </details>

@@ -75,6 +75,7 @@
           </li>
         {{end}}
       </ul>
+      <p class="hint">{{t "web.person.ratesHint"}}</p>
     {{end}}
     {{if .Data.CanChangeEmployment}}
       <form method="post" action="/admin/people/{{.Data.ID}}/rates" class="stack" novalidate>
