@@ -12,6 +12,7 @@ import {
   openHours,
   openLastWeek,
 } from './support/payroll';
+import { publishWaiterShift } from './support/requests';
 
 async function downloadExport(page: Page, optionName: string) {
   const download = page.waitForEvent('download');
@@ -27,6 +28,21 @@ test('an employee’s row opens their entries', async ({ openApp, organization }
   await page.getByRole('button', { name: /Noah/ }).click();
 
   await expect(page.getByRole('button', { name: /09:00 – 18:00/ })).toHaveCount(5);
+});
+
+test('a shift worked without a clock-in is found and paid at payroll', async ({ openApp, organization }) => {
+  await publishWaiterShift(organization, { date: lastMonday, userId: organization.accounts.newStaff.id });
+  const page = await openApp(organization.accounts.manager);
+  await openLastWeek(page);
+
+  await page.getByRole('button', { name: '1 missed shift' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /Noah/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Add time entry' }).click();
+  await page.getByLabel('Reason').fill('Phone was dead');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /Noah/ })).toContainText('€100.00');
+  await expect(page.getByRole('button', { name: '1 missed shift' })).toBeHidden();
 });
 
 test('custom dates cover the 26th to the 25th', async ({ openApp, organization }) => {

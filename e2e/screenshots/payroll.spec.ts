@@ -2,7 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { addDays } from '../../app/utils/date';
 import { expect, openTab, test } from '../support/fixtures';
+import { addEntry, lastMonday, openLastWeek } from '../support/payroll';
+import { publishWaiterShift } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 
 function pressButton(page: Page, name: string | RegExp) {
@@ -37,6 +40,19 @@ test('export and lock', async ({ openApp, demoOrganization }) => {
   const printPage = await page.context().newPage();
   await printPage.setContent(html);
   await printPage.pdf({ path: 'screenshots/payroll-sheet.pdf', preferCSSPageSize: true });
+});
+
+test('missed shifts', async ({ openApp, organization }) => {
+  await publishWaiterShift(organization, { date: lastMonday, userId: organization.accounts.newStaff.id });
+  await addEntry(organization, addDays(lastMonday, 1));
+  const page = await openApp(organization.accounts.manager);
+  await openLastWeek(page);
+  await expect(page.getByRole('button', { name: '1 missed shift' })).toBeVisible();
+  await captureScreen(page, 'hours-missed');
+  await pressButton(page, '1 missed shift');
+  await captureSheet(page, 'hours-missed-list');
+  await pressButton(page, 'Export');
+  await captureSheet(page, 'hours-missed-export');
 });
 
 test('my hours', async ({ openApp, demoOrganization }) => {
