@@ -125,6 +125,21 @@ func TestMigrate_AuditedMoveAndDeactivation_RestoresVenueHistory(t *testing.T) {
 	assert.Equal(t, []string{"2026-10-02 Corner Café", "2026-10-05 Harbor Bar", "2026-10-09"}, history)
 }
 
+func TestMigrate_AuditedAbsence_IsMarkedAsRecorded(t *testing.T) {
+	t.Parallel()
+	db := createReleasedDatabase(t, "0.1.0")
+	_, err := db.Exec(t.Context(), `
+		INSERT INTO audit_log (org_id, entity_type, entity_id, action, created_at)
+		SELECT org_id, 'dayOff', id, 'record', created_at FROM day_off_requests`)
+	require.NoError(t, err)
+
+	require.NoError(t, db.Migrate(t.Context()))
+
+	flags, err := postgres.QueryColumn[bool](t.Context(), db, `SELECT is_recorded FROM day_off_requests`)
+	require.NoError(t, err)
+	assert.Equal(t, []bool{true}, flags)
+}
+
 func TestSchema_ForeignKeyToDeletableRow_HasIndex(t *testing.T) {
 	t.Parallel()
 	// The referenced tables from which the server deletes rows.
