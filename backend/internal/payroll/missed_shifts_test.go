@@ -51,6 +51,14 @@ func TestListMissedShifts_NightShiftEnteredAfterMidnight_IsNotListed(t *testing.
 	assert.Empty(t, listSeptemberMissedShifts(fixture.Manager).Items)
 }
 
+func TestListMissedShifts_UnassignedShift_IsNotListed(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	fixture.InsertUnassignedShift(api.ShiftStatusPublished, "2026-09-10 10:00", "2026-09-10 18:00")
+
+	assert.Empty(t, listSeptemberMissedShifts(fixture.Manager).Items)
+}
+
 func TestListMissedShifts_MoreThanOnePage_CountsAll(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()

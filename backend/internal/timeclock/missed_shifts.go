@@ -38,36 +38,38 @@ func selectMissedShifts(unworked []api.LiveBoardShift, actor access.Actor, now t
 // as an entry without a real clock-out, or if its date is locked.
 func listUnworkedShifts(ctx context.Context, querier postgres.Querier, orgID uuid.UUID, venueIDs []uuid.UUID, from, to calendar.Date, now time.Time) ([]api.LiveBoardShift, error) {
 	shifts, err := postgres.QueryRows[api.LiveBoardShift](ctx, querier, `
-		SELECT shifts.id AS shift_id, shifts.user_id, users.display_name AS user_name, shifts.venue_id, venues.name AS venue_name,
-			positions.name AS position_name, shifts.start_at, shifts.end_at,
+		WITH unworked AS MATERIALIZED ( -- Few shifts remain, so the later checks run after this one.
+			SELECT id, user_id, venue_id, position_id, date, start_at, end_at FROM shifts
+			WHERE org_id = $1 AND venue_id = ANY($2) AND status = 'published' AND user_id IS NOT NULL AND date BETWEEN $4 AND $5
+				AND NOT EXISTS (
+					SELECT FROM time_entries entry
+					WHERE entry.venue_id = ANY($2) AND entry.work_date BETWEEN $4::date - 1 AND $5::date + 1 -- Allows a hash join.
+						AND entry.user_id = shifts.user_id AND entry.venue_id = shifts.venue_id AND entry.status IN ('closed', 'corrected')
+						AND entry.work_date BETWEEN shifts.date - 1 AND shifts.date + 1
+						AND (coalesce(entry.shift_id, shifts.id) = shifts.id OR entry.clock_out_at >= shifts.start_at + $6::interval)
+						AND greatest(entry.clock_in_at, shifts.start_at) < least(entry.clock_out_at, shifts.end_at)))
+		SELECT id AS shift_id, user_id, venue_id, start_at, end_at,
+			(SELECT display_name FROM users WHERE id = shifts.user_id) AS user_name,
+			(SELECT name FROM venues WHERE id = shifts.venue_id) AS venue_name,
+			(SELECT name FROM positions WHERE id = shifts.position_id) AS position_name,
 			EXISTS (
 				SELECT FROM day_off_requests
 				WHERE user_id = shifts.user_id AND status = 'approved' AND shifts.date BETWEEN from_date AND to_date
 			) AS has_day_off
-		FROM shifts
-		JOIN users ON users.id = shifts.user_id
-		JOIN venues ON venues.id = shifts.venue_id
-		JOIN positions ON positions.id = shifts.position_id
-		WHERE shifts.org_id = $1 AND shifts.venue_id = ANY($2) AND shifts.status = 'published'
-			AND shifts.date BETWEEN $4 AND $5
+		FROM unworked AS shifts
+		WHERE shifts.end_at > $3 OR (
+			shifts.date > (SELECT coalesce(payroll_locked_through, '-infinity') FROM organizations WHERE id = $1)
 			AND NOT EXISTS (
 				SELECT FROM time_entries entry
-				WHERE entry.user_id = shifts.user_id AND entry.venue_id = shifts.venue_id AND entry.status IN ('closed', 'corrected')
+				WHERE entry.user_id = shifts.user_id AND entry.venue_id = shifts.venue_id AND entry.status <> 'voided'
 					AND entry.work_date BETWEEN shifts.date - 1 AND shifts.date + 1
-					AND (coalesce(entry.shift_id, shifts.id) = shifts.id OR entry.clock_out_at >= shifts.start_at + $6::interval)
-					AND tstzrange(entry.clock_in_at, entry.clock_out_at) && tstzrange(shifts.start_at, shifts.end_at))
-			AND (shifts.end_at > $3 OR (
-				shifts.date > (SELECT coalesce(payroll_locked_through, '-infinity') FROM organizations WHERE id = $1)
-				AND NOT EXISTS (
-					SELECT FROM time_entries entry
-					WHERE entry.user_id = shifts.user_id AND entry.venue_id = shifts.venue_id AND entry.status <> 'voided'
-						AND entry.work_date BETWEEN shifts.date - 1 AND shifts.date + 1 AND (entry.status = 'open' OR entry.clock_out_at = entry.clock_in_at)
-						AND tstzrange(entry.clock_in_at, entry.clock_in_at + $7::interval) && tstzrange(shifts.start_at, shifts.end_at))
-				AND NOT EXISTS (
-					SELECT FROM correction_requests request
-					WHERE request.user_id = shifts.user_id AND request.venue_id = shifts.venue_id AND request.status = 'pending'
-						AND tstzrange(request.clock_in_at, request.clock_out_at) && tstzrange(shifts.start_at, shifts.end_at))))
-		ORDER BY shifts.start_at, lower(users.display_name)`,
+					AND (entry.status = 'open' OR entry.clock_out_at = entry.clock_in_at)
+					AND tstzrange(entry.clock_in_at, entry.clock_in_at + $7::interval) && tstzrange(shifts.start_at, shifts.end_at))
+			AND NOT EXISTS (
+				SELECT FROM correction_requests request
+				WHERE request.user_id = shifts.user_id AND request.venue_id = shifts.venue_id AND request.status = 'pending'
+					AND tstzrange(request.clock_in_at, request.clock_out_at) && tstzrange(shifts.start_at, shifts.end_at)))
+		ORDER BY shifts.start_at, (SELECT lower(display_name) FROM users WHERE id = shifts.user_id)`,
 		orgID, venueIDs, now, from, to, minDoubleShiftOverlap, maxOpenDuration)
 	if err != nil {
 		return nil, fmt.Errorf("list shifts without an entry: %w", err)
