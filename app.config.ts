@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   name: 'Tapshift',
   slug: 'tapshift',
   scheme: 'tapshift',
-  version: '0.1.0',
+  version: '0.2.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -18,7 +18,7 @@ import (
 )
 
 // schemaVersionsByRelease holds the last migration of each release. Each has a file testdata/rows_<release>.sql.
-var schemaVersionsByRelease = map[string]uint{"0.1.0": 11}
+var schemaVersionsByRelease = map[string]uint{"0.1.0": 11, "0.2.0": 13}
 
 type table struct {
 	Name string
