@@ -93,20 +93,21 @@ interface FormProps<Values extends FieldValues, Output> extends Props {
   name: FieldPathByValue<Values, string>;
 }
 
-/** A TextField bound to a react-hook-form field, which focuses it if it is the first invalid one. */
+/**
+ * A TextField bound to a react-hook-form field. It does not bind `field.ref`: the form would focus it after
+ * a failed validation, and the keyboard would scroll past the errors of the pickers above it.
+ */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
 }: FormProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
-  const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
       error={fieldState.error?.message}
       {...props}
     />

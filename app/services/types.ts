@@ -55,8 +55,12 @@ export interface LocationService {
   openLocationSettings(): Promise<void>;
 }
 
+export interface FocusableInput {
+  focus(): void;
+}
+
 export interface FocusableInputProps extends TextInputProps {
-  ref?: RefCallback<{ focus(): void } | undefined>;
+  ref?: RefCallback<FocusableInput | undefined>;
 }
 
 export interface GeofenceMapProps {

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -10,6 +11,7 @@ import { FormTextField } from '../../../components/TextField';
 import { useAccount } from '../../../hooks/useAccount';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useTranslation } from '../../../i18n/useTranslation';
+import type { FocusableInput } from '../../../services/types';
 import { useSession } from '../../../store/session';
 import { createEmailRule } from '../../../utils/formRules';
 import { UnsentTimesNotice } from '../../shared/clock/UnsentTimesNotice';
@@ -20,6 +22,7 @@ export function SignInScreen() {
   const t = useTranslation();
   const navigation = useNavigation();
   const { signIn } = useAccount();
+  const [passwordInput, setPasswordInput] = useState<FocusableInput | null>();
   const endedSession = useSession((session) => session.endedSession);
   const signOutReason = endedSession?.reason;
   const schema = z.object({
@@ -45,11 +48,12 @@ export function SignInScreen() {
         {...emailInputProps}
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        onSubmitEditing={() => passwordInput?.focus()}
       />
       <FormTextField
         control={form.control}
         name="password"
+        ref={setPasswordInput}
         label={t('account.signIn.password')}
         icon="lock-closed-outline"
         secureTextEntry
