@@ -2,7 +2,7 @@ import { addDays } from '../../app/utils/date';
 import { getBusinessDate } from '../../app/screens/manager/finance/financeDay';
 import { ORGANIZATION_TIMEZONE } from '../support/environment';
 import { openFinance } from '../support/finance';
-import { callApi, test } from '../support/fixtures';
+import { callApi, expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 test('finance', async ({ openApp, demoOrganization: { accounts, venueIds } }) => {
@@ -32,6 +32,8 @@ test('invalid amount', async ({ openApp, organization }) => {
   const page = await openApp(organization.accounts.owner);
   await openFinance(page);
   await page.getByRole('button', { name: /^Revenue/ }).click();
+  // Typing before the sheet has opened makes the browser scroll the sheet's container.
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeInViewport();
   await page.getByLabel('Amount (EUR)').fill('12.345');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await captureScreen(page, 'finance-invalid-amount');
