@@ -132,3 +132,26 @@ func TestSetOvertimeRule_SameDate_ReplacesRule(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, []pay.OvertimeRule{{EffectiveFrom: testkit.ParseDate("2026-10-19"), ThresholdMinutes: 2310, MultiplierPercent: 125}}, rules)
 }
+
+func TestDeleteOvertimeRule_UnlockedMonday_RemovesRule(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+	require.NoError(t, setOvertimeRule(f, "2026-10-19", 2100))
+
+	require.NoError(t, f.Services.Organization.DeleteOvertimeRule(t.Context(), f.Owner.LoadActor(), testkit.ParseDate("2026-10-19")))
+
+	rules, err := f.Services.Organization.ListOvertimeRules(t.Context(), f.Owner.LoadActor())
+	require.NoError(t, err)
+	assert.Empty(t, rules)
+}
+
+func TestDeleteOvertimeRule_LockedMonday_IsRefused(t *testing.T) {
+	t.Parallel()
+	f := testkit.NewServer(t).CreateFixture()
+	require.NoError(t, setOvertimeRule(f, "2026-09-28", 2100))
+	f.LockPayroll("2026-09-30")
+
+	err := f.Services.Organization.DeleteOvertimeRule(t.Context(), f.Owner.LoadActor(), testkit.ParseDate("2026-09-28"))
+
+	assert.ErrorIs(t, err, organization.ErrPayrollLocked)
+}
