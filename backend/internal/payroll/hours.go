@@ -75,6 +75,7 @@ func requireEmployeeInScope(ctx context.Context, querier postgres.Querier, actor
 	err := querier.QueryRow(ctx, `
 		SELECT EXISTS (SELECT FROM users WHERE org_id = $1 AND id = $2) AND ($4
 			OR EXISTS (SELECT FROM user_venues WHERE user_id = $2 AND venue_id = ANY($3))
+			OR EXISTS (SELECT FROM user_venue_history WHERE user_id = $2 AND venue_ids && $3)
 			OR EXISTS (SELECT FROM time_entries WHERE user_id = $2 AND venue_id = ANY($3))
 			OR EXISTS (SELECT FROM correction_requests WHERE user_id = $2 AND venue_id = ANY($3)))`,
 		actor.OrgID, userID, actor.VenueIDs, actor.IsOwner()).Scan(&isInScope)

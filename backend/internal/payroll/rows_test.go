@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tapshift/backend/api"
 	"tapshift/backend/internal/organization"
 	"tapshift/backend/internal/testkit"
 )
@@ -46,6 +47,16 @@ func TestGetHoursReport_EmployeeMovedVenue_SplitsDaysOffAtDateOfMove(t *testing.
 
 	assert.Equal(t, 5, countOctoberVacationDays(fixture, fixture.VenueID))
 	assert.Equal(t, 6, countOctoberVacationDays(fixture, fixture.OtherVenueID))
+}
+
+func TestGetEmployeeHours_MovedEmployeeWithOnlyDaysOff_OpensForFormerManager(t *testing.T) {
+	t.Parallel()
+	fixture := createVacationFixture(t)
+	setStaffVenues(fixture, fixture.OtherVenueID)
+
+	hours := testkit.Decode[api.EmployeeHours](fixture.Manager.Get("/hours/" + fixture.Staff.ID.String() + "?from=2026-10-01&to=2026-10-31"))
+
+	assert.Equal(t, 5, hours.Row.DaysOff.Vacation)
 }
 
 func TestGetHoursReport_EmployeeMovedTwiceInOneDay_KeepsPastDaysOffAtFirstVenue(t *testing.T) {

@@ -64,6 +64,15 @@ func TestCreateManualEntry_EmployeeHasLeft_AddsEntry(t *testing.T) {
 	fixture.Manager.Post("/time-entries/manual", buildManualEntry(fixture, fixture.Staff, "2026-10-12 10:00", "2026-10-12 18:00")).RequireSuccess()
 }
 
+func TestCreateManualEntry_FormerMemberWithoutHours_AddsEntry(t *testing.T) {
+	t.Parallel()
+	fixture := testkit.NewServer(t).CreateFixture()
+	moved := fixture.CreateUser("Ben", api.RoleStaff, fixture.OtherVenueID)
+	fixture.Exec(`INSERT INTO user_venue_history VALUES ($1, '2026-10-13', ARRAY[$2::uuid])`, moved.ID, fixture.VenueID)
+
+	fixture.Manager.Post("/time-entries/manual", buildManualEntry(fixture, moved, "2026-10-13 10:00", "2026-10-13 18:00")).RequireSuccess()
+}
+
 func TestCreateManualEntry_EmployeeOfAnotherVenue_ReturnsNotFound(t *testing.T) {
 	t.Parallel()
 	fixture := testkit.NewServer(t).CreateFixture()

@@ -15,7 +15,7 @@ import (
 )
 
 // selectVenueEmployeesSQL yields an api.EntryEmployee for everyone in organization $1 who can have
-// hours at venue $2: its members, the owners, and those who had a shift or an entry there.
+// hours at venue $2: its present and former members, the owners, and those who had a shift or an entry there.
 const selectVenueEmployeesSQL = `
 	SELECT users.id, users.display_name, NOT (users.active AND (user_venues.user_id IS NOT NULL OR users.role = 'owner')) AS is_former
 	FROM users
@@ -23,6 +23,7 @@ const selectVenueEmployeesSQL = `
 	LEFT JOIN user_venues ON user_venues.user_id = users.id AND user_venues.venue_id = $2
 	WHERE users.org_id = $1 AND (
 		user_venues.user_id IS NOT NULL OR users.role = 'owner'
+		OR users.id IN (SELECT user_id FROM user_venue_history WHERE $2 = ANY(venue_ids))
 		OR users.id IN (SELECT DISTINCT user_id FROM time_entries WHERE venue_id = $2)
 		OR users.id IN (SELECT DISTINCT user_id FROM shifts WHERE venue_id = $2 AND status = 'published'))`
 
